@@ -1,0 +1,51 @@
+import { PRODUCT_CATALOG } from './productCatalog.js';
+import { createTermFinder, defineTerms, normalizeText } from './termMatching.js';
+
+const BRANDS = defineTerms(`
+  acnecide, acnefree, aderma, aesop, amlactin, anua, aquaphor, aveeno, avene, aveda, band ?aids?,
+  banana boat, beauty of joseon, benadryl, benzac, bepanthen, betadine, bio oil, bioderma, biore,
+  blistex, burts bees, byoma, canesten, carmex, caudalie, cera ?ve, cetaphil, cetraben, cicalfate,
+  cicaplast, clarins, claritin, clean n clear, clearasil, clinique, compeed, compound w, coppertone,
+  cortizone, cos ?rx, curel, curology, dermalogica, dettol, diprobase, doublebase, dr jart,
+  dr dennis gross, drunk elephant, ducray, e45, effaclar, elastoplast, elemis, elta ?md, epaderm,
+  estee lauder, eucerin, face reality, fenty, first aid beauty, freederm, garnier, germolene,
+  gillette, glossier, glow recipe, gold bond, good molecules, hada labo, head (?:and )?shoulders,
+  hero cosmetics, hibiclens, hibiscrub, inkey list, innisfree, isdin, jergens, johnsons, kiehls,
+  klairs, l ?oreal, la mer, lamisil, lancome, laneige, lipikar, lotrimin, lubriderm, mario badescu,
+  mederma, medicube, medik8, mighty patch(?:es)?, murad, naturium, neosporin, neostrata, neutrogena,
+  nexcare, nivea, nizoral, no7, noxzema, obagi, oilatum, olay, pan ?oxyl, paulas choice,
+  peter thomas roth, pixi, polysporin, proactiv, purito, q tips?, roche ?posay, savlon, sebamed,
+  selsun, shiseido, sk ii, skin ?ceuticals, skinfix, some by mi, st ives, starface, stridex,
+  sudocrem, sunday riley, supergoop, tatcha, tend skin, thayers, toleriane, tylenol, advil, uriage,
+  vanicream, vaseline, veet, vichy, weleda, zapzyt, zitsticka, zyrtec,
+  amazon, cvs, ebay, iherb, sephora, superdrug, ulta, walgreens, walmart`);
+
+const findListedBrands = createTermFinder({ patterns: [BRANDS] });
+
+// These brands are also ordinary words, so their capitals must match.
+const CAPITALIZED_BRANDS =
+  /\b(?:[Tt]he Ordinary|THE ORDINARY|Clean (?:&|and) Clear|Dove|RoC|Pond['’]s)\b|(?<=[a-z,] )(?:Simple|Boots|Target|Origins|Fresh|Bliss|Hero|Bubble)\b/g;
+
+// Unlisted brands show by their form: a trademark sign, an inner capital, or a proper noun
+// where a product is being named.
+const TRADEMARKED_NAME = /[\p{L}\d]+ ?[®™]/gu;
+const INNER_CAPITAL_NAME = /\b[A-Z][a-z]{2,}[A-Z][A-Za-z]+\b/g;
+const RECOMMENDED_NAME =
+  /(?<=\b(?:[Tt]ry|[Bb]uy|recommend|like|such as|made by|sold (?:at|by)|one from|brand(?: called| is)?) (?:the )?)\p{Lu}\p{Ll}{2,}/gu;
+
+const GENERIC_NAMES = new Set(
+  normalizeText(
+    `${Object.entries(PRODUCT_CATALOG).flat(2).join(' ')} vitamin epsom retinol tea witch shea
+    centella staph staphylococcus cutibacterium malassezia demodex candida
+    monday tuesday wednesday thursday friday saturday sunday`,
+  ).split(' '),
+);
+
+/** Returns the normalized brand and shop names in `text`. */
+export function findBrands(text) {
+  const namesByForm = [CAPITALIZED_BRANDS, TRADEMARKED_NAME, INNER_CAPITAL_NAME, RECOMMENDED_NAME]
+    .flatMap((pattern) => text.match(pattern) ?? [])
+    .map((name) => normalizeText(name.replace(/[®™]/, '')))
+    .filter((name) => !GENERIC_NAMES.has(name));
+  return [...findListedBrands(normalizeText(text)), ...namesByForm];
+}

@@ -1,0 +1,47 @@
+import { createTermFinder, defineTerms, normalizeText } from './termMatching.js';
+
+// A medicine counts if it needs a prescription in the US, the UK or the EU.
+
+// International nonproprietary names share a stem per drug class.
+const DRUG_CLASS_STEMS = defineTerms(`
+  \\w*tretinoin, \\w+arotene, \\w+cyclines?, \\w+m[iy]cin, \\w+cillins?, \\w+floxacin, \\w+oxacin,
+  \\w+conazole, \\w+nidazole, \\w*c[iy]clovir, ce(?:f|ph)\\w+(?:in|ine|ime|one|il|ir|or), \\w+asone,
+  \\w+(?:cin|nis|cort|met)olone, \\w*cortisone, \\w+onide, \\w+betasol, \\w+limus, \\w+[iu]mab,
+  \\w+[ci]tinib, \\w+milast, \\w+asteride, \\w+ectin(?<!pectin|lectin)`);
+
+const GENERIC_NAMES = defineTerms(`
+  acitretin, adapalene, azelaic acid, calcipotri(?:ol|ene), cantharidin, c[iy]closporine?,
+  ciclopirox, clascoterone, co amoxiclav, co cyprindiol, co trimoxazole, crisaborole, cyproterone,
+  dapsone, diclofenac, drospirenone, eflornithine, (?:5 )?fluorouracil, 5 fu, fusidic acid,
+  griseofulvin, hydroquinone, hydroxyzine, imiquimod, metformin, methotrexate, minoxidil tablets?,
+  mupirocin, oxymetazoline, brimonidine, permethrin, podofilox, podophyll\\w+, prednisone,
+  retapamulin, retinoic acid, spironolactone, sulfacetamide, sulfamethoxazole, sulfadiazine,
+  tapinarof, terbinafine, tirbanibulin, tranexamic acid tablets?, trimethoprim, nystatin,
+  bacitracin, tret`);
+
+const TRADE_NAMES = defineTerms(`
+  absorica, (?:ro)?accutane, acanya, aczone, aklief, aldactone, aldara, altreno, amzeeq, arazlo,
+  atralin, augmentin, bactrim, bactroban, benzaclin, benzamycin, betnovate, botox, claravis, cleocin,
+  dalacin, dermovate, differin, diflucan, doryx, duac, dupixent, efud[ei]x, elidel, elocon, epiduo,
+  eucrisa, eumovate, finacea, fucibet, fucidin, humira, keflex, kenalog, metrogel, minocin, onexton,
+  opzelura, oracea, protopic, retin ?a, rozex, seysara, skinoren, solodyn, soolantra, tazorac,
+  tetralysal, treclin, tri luma, twyneo, valtrex, vibramycin, winlevi, zineryt, zovirax`);
+
+const MEDICINE_CLASSES = defineTerms(`
+  anti ?biotics?, (?:cortico)?steroids?, oral (?:retinoid|antifungal|antiviral|contraceptive)s?,
+  (?:antifungal|antiviral) (?:tablet|pill)s?, birth control, contraceptive pills?,
+  immunosuppressants?, prescription, rx`);
+
+const findMedicineTerms = createTermFinder({
+  patterns: [DRUG_CLASS_STEMS, GENERIC_NAMES, TRADE_NAMES, MEDICINE_CLASSES],
+  exceptions: [
+    '(?:non|no|without(?: needing)?(?: a)?|(?:not|doesnt|dont) (?:need|require) a|no need for a) prescription',
+    '(?:steroid|antibiotic|prescription) free',
+    '(?:non|no|without) (?:steroid|antibiotic)s?',
+  ],
+});
+
+/** Returns the normalized names and classes of prescription medicines in `text`. */
+export function findPrescriptionMedicines(text) {
+  return findMedicineTerms(normalizeText(text));
+}

@@ -1,0 +1,20 @@
+/** Non-prescription product categories, each with the key ingredients that it may name. */
+export const PRODUCT_CATALOG = {
+  'salicylic acid cleanser': ['salicylic acid'],
+  'gentle cleanser': ['glycerin', 'ceramides', 'colloidal oatmeal'],
+  'benzoyl peroxide wash': ['benzoyl peroxide'],
+  'spot treatment': ['benzoyl peroxide', 'salicylic acid', 'sulfur'],
+  'hydrocolloid patch': ['hydrocolloid'],
+  'leave-on exfoliant': ['salicylic acid', 'glycolic acid', 'lactic acid', 'mandelic acid'],
+  'smoothing body lotion': ['urea', 'lactic acid', 'salicylic acid'],
+  'niacinamide serum': ['niacinamide'],
+  'oil-free moisturizer': ['hyaluronic acid', 'niacinamide', 'glycerin', 'ceramides'],
+  'fragrance-free moisturizer': ['ceramides', 'glycerin', 'colloidal oatmeal', 'panthenol'],
+  'protective ointment': ['petrolatum', 'zinc oxide', 'panthenol'],
+  'soothing gel': ['aloe vera', 'panthenol', 'allantoin'],
+  'anti-itch lotion': ['calamine', 'colloidal oatmeal'],
+  'shaving gel': ['glycerin', 'aloe vera'],
+  'clay mask': ['kaolin', 'sulfur'],
+  'silicone scar gel': ['silicone'],
+  'mineral sunscreen': ['zinc oxide', 'titanium dioxide'],
+};
