@@ -1,0 +1,2 @@
+export const MESSAGE_MAX_LENGTH = 1000;
+export const CONTEXT_MESSAGE_COUNT = 20;

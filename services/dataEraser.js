@@ -1,0 +1,26 @@
+import { deleteAllBumps } from './database/bumpRepository';
+import { deleteAllMessages } from './database/chatRepository';
+import { deleteDraft } from './database/draftRepository';
+
+/** "Delete all data". The allowance, the disclaimer acceptance and the subscription stay. */
+export function createDataEraser(dependencies) {
+  const { database, photoStore, temporaryFiles, imageProcessor } = dependencies;
+  const { chat, reminders, notifications, appLock } = dependencies;
+
+  async function deleteAllData() {
+    await photoStore.deletePhotos(async (connection) => {
+      await deleteAllMessages(connection);
+      await deleteDraft(connection);
+      await deleteAllBumps(connection);
+    });
+    chat.attachScan(null);
+    await temporaryFiles.deleteAll();
+    await imageProcessor.clearCache();
+    await reminders.synchronize();
+    await notifications.dismissDelivered();
+    await appLock.disable();
+    await database.vacuum();
+  }
+
+  return { deleteAllData };
+}

@@ -1,0 +1,130 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError, getErrorCode } from '../../domain/AppError';
+import { UPLOAD_MAX_BYTES, UPLOAD_PHOTO_FORMAT } from '../../domain/photo';
+import { FAILURE_REASONS, getFailureOutcome } from '../../domain/scanStatus';
+import { logError } from '../../utils/logError';
+import {
+  clearBackoff,
+  findNextAttemptTime,
+  findNextQueuedScan,
+  postponePendingScans,
+} from '../database/queueRepository';
+import { findScan } from '../database/scanQueries';
+import { insertAnalysis, updateScanState } from '../database/scanRepository';
+import { incrementScansUsed, readAllowance } from '../database/usageRepository';
+
+/**
+ * Sends pending scans to the server, one at a time and newest first.
+ *
+ * `store.errorCode` is set while a local failure, such as a full disk, has stopped the queue.
+ */
+export function createAnalysisQueue(dependencies) {
+  const { database, photoStore, photoEncoder, fileSystem, apiClient } = dependencies;
+  const { entitlement, connectivity, clock, createId } = dependencies;
+  const store = createStore(() => ({ errorCode: null }));
+  let activeRun = null;
+  let isRunRequested = false;
+  let backoffTimer;
+
+  async function findSendableScan(connection) {
+    const now = clock.getNow();
+    const isSubscriber = entitlement.isSubscriber();
+    const { canAnalyze } = await readAllowance(connection, { isSubscriber, now });
+    return canAnalyze ? findNextQueuedScan(connection, now) : null;
+  }
+
+  async function claimNextScan() {
+    // The read avoids a write, and the refresh of every screen, when there is nothing to send.
+    if (!(await connectivity.isOnline()) || !(await database.read(findSendableScan))) return null;
+    return database.write(async (connection) => {
+      const scan = await findSendableScan(connection);
+      if (scan) await updateScanState(connection, scan.id, { ...scan, status: 'analyzing' });
+      return scan;
+    });
+  }
+
+  async function encodeUpload({ photoFileName }) {
+    const uri = photoStore.getUri(photoFileName);
+    if (!(await fileSystem.hasFile(uri))) {
+      throw new AppError('photo_missing', `Photo file ${photoFileName} does not exist`);
+    }
+    const imageBase64 = await photoEncoder.encodeBase64(uri, UPLOAD_PHOTO_FORMAT);
+    if (imageBase64.length * 0.75 > UPLOAD_MAX_BYTES) {
+      throw new AppError('too_large', `Upload exceeds ${UPLOAD_MAX_BYTES} bytes`);
+    }
+    return imageBase64;
+  }
+
+  /** Resolves with `{fields}` or `{failure}`. It rejects only for a local failure. */
+  async function requestAnalysis(scan) {
+    try {
+      const fields = await apiClient.analyzePhoto(await encodeUpload(scan));
+      return fields.notSkin ? { failure: { code: 'not_skin' } } : { fields };
+    } catch (error) {
+      if (FAILURE_REASONS.includes(error.code)) return { failure: error };
+      throw error;
+    }
+  }
+
+  async function recordOutcome(connection, scanId, { fields, failure }) {
+    const scan = await findScan(connection, scanId);
+    if (scan?.status !== 'analyzing') return;
+    const now = clock.getNow();
+    if (failure) {
+      const outcome = getFailureOutcome(scan, failure, now);
+      await updateScanState(connection, scanId, outcome);
+      if (failure.code === 'rate_limited') {
+        await postponePendingScans(connection, outcome.nextAttemptAt);
+      }
+      return;
+    }
+    const createdAt = now.toISOString();
+    await insertAnalysis(connection, { ...fields, id: createId(), scanId, createdAt });
+    await updateScanState(connection, scanId, { status: 'done', attempts: scan.attempts });
+    if (!entitlement.isSubscriber()) await incrementScansUsed(connection, now);
+  }
+
+  async function scheduleBackoff() {
+    const nextAttemptAt = await database.read(findNextAttemptTime);
+    const delayMs = Date.parse(nextAttemptAt) - clock.getNow().getTime();
+    // A scan that is already due is waiting for the network or the allowance, not for a timer.
+    if (delayMs > 0) backoffTimer = setTimeout(run, delayMs);
+  }
+
+  async function sendQueuedScans() {
+    clearTimeout(backoffTimer);
+    store.setState({ errorCode: null });
+    try {
+      for (let scan = await claimNextScan(); scan; scan = await claimNextScan()) {
+        const outcome = await requestAnalysis(scan);
+        await database.write((connection) => recordOutcome(connection, scan.id, outcome));
+      }
+      await scheduleBackoff();
+    } catch (error) {
+      logError(error);
+      store.setState({ errorCode: getErrorCode(error) });
+    }
+  }
+
+  async function runWhileRequested() {
+    while (isRunRequested) {
+      isRunRequested = false;
+      await sendQueuedScans();
+    }
+    activeRun = null;
+  }
+
+  /** Starts the queue unless it is running. Resolves when it is idle, and never rejects. */
+  function run() {
+    isRunRequested = true;
+    activeRun ??= runWhileRequested();
+    return activeRun;
+  }
+
+  async function runWithoutBackoff() {
+    await database.write(clearBackoff).catch(logError);
+    return run();
+  }
+
+  return { store, run, runWithoutBackoff, stop: () => clearTimeout(backoffTimer) };
+}
