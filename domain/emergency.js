@@ -17,10 +17,10 @@ function normalizeText(text) {
 
 /** Returns whether a chat message, in English, describes a medical emergency. */
 export function isEmergencyMessage(text) {
-  // No term matches across the separator, so a removal cannot join unrelated words.
-  const remainingText = normalizeText(text).replace(BENIGN_PATTERN, '/');
+  // The mask counts as one word, so the words on its two sides do not become adjacent.
+  const maskedText = normalizeText(text).replace(BENIGN_PATTERN, '_');
   return (
-    EMERGENCY_PATTERN.test(remainingText) ||
-    COMBINATION_PATTERNS.some((patterns) => patterns.every((part) => part.test(remainingText)))
+    EMERGENCY_PATTERN.test(maskedText) ||
+    COMBINATION_PATTERNS.some((patterns) => patterns.every((part) => part.test(maskedText)))
   );
 }

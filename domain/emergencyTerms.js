@@ -30,7 +30,7 @@ const PRODUCT = anyOf(
   'rubbing alcohol|witch hazel|minoxidil|hydrocortisone|medicine|solution',
 );
 
-/** Phrases that resemble an emergency but describe none. They are removed before matching. */
+/** Phrases that resemble an emergency but describe none. They are masked before matching. */
 export const BENIGN_PHRASES = [
   `(?:skin|pores?|wounds?|pimples?|spots?|scalp|fabrics?)(?: ${anyOf(
     'really|just|still|feels?|like|it|they|is|are|has|have|having',
@@ -38,7 +38,7 @@ export const BENIGN_PHRASES = [
   `(?:for|let|lets|letting)(?: \\w+)? (?:skin|pores|it)(?: to)? ${BREATHE}`,
   `(?:pills?|tablets?|capsules?|supplements?|vitamins?)${LINKS} ${STRUGGLE} to swallow`,
   `${STRUGGLE}(?: to)? swallow(?:ing)?(?: \\w+)? (?:pills?|tablets?|capsules?|supplements?)`,
-  `(?:on|near|above|below|under|around|by|beside|inside|next to)(?: ${OWNER})?(?: \\w+)? (?:lips?|chest|mouth|face)`,
+  `(?:on|near|above|below|under|around|by|beside|inside|next to) ${OWNER}(?: (?:upper|lower|top|bottom))? (?:lips?|chest|mouth|face)`,
   `${SWELLING} (?:lip|face|chest) (?:pimples?|spots?|bumps?|zits?|acne|piercing)`,
   `(?:pimple|spot|zit|bump|cyst|whitehead|blackhead|blister|boil)(?: \\w+)? collapsed`,
   `(?:no|not|without|dont have|do not have|never had|havent had)(?: a| any| having)? ${anyOf(
@@ -68,7 +68,7 @@ export const EMERGENCY_PHRASES = {
   swelling: [
     `(?:${AIRWAY}|lips?|mouth)${LINKS} ${SWELLING}`,
     `(?:${AIRWAY}|lips?) and(?: my)? \\w+${LINKS} ${SWELLING}`,
-    `${SWELLING}(?: up)?(?: (?:of|in))?(?: ${OWNER})?(?: (?:face|eyes) and)? (?:${AIRWAY}|lips)`,
+    `${SWELLING}(?: up)?(?: (?:of|in|inside))?(?: ${OWNER})?(?: (?:face|eyes) and)? (?:${AIRWAY}|lips)`,
     `${AIRWAY}${LINKS} (?:clos(?:ing|ed|es?)|tight\\w*|constrict\\w+|blocked|huge|narrow\\w*)`,
     `tight(?:ness)?(?: in)?(?: ${OWNER})? (?:throat|chest)`,
     `(?:whole|entire) face${LINKS} ${SWELLING}|face${LINKS} (?:swelling|swelled|swollen) up`,
