@@ -12,10 +12,7 @@ const PREBUILD_INPUTS = [
   'plugins',
 ];
 
-/**
- * Generates the native projects in a temporary copy of the project, because prebuild also rewrites
- * package.json.
- */
+/** Generates the native projects in a temporary copy, so that the checkout stays unchanged. */
 function generateNativeProjects() {
   const directory = createTemporaryDirectory();
   for (const name of PREBUILD_INPUTS) {
