@@ -9,6 +9,7 @@ await runCommand(async () => {
   const environment = loadEnvironment();
   const shutdownSignal = waitForShutdownSignal();
   const database = await createTemporaryDatabase(parseDatabaseConfig(environment).DATABASE_URL);
+  console.log(`Temporary database: ${database.name}`);
   try {
     await runDevServer({
       environment: { ...environment, ...RAISED_LIMITS, DATABASE_URL: database.url },

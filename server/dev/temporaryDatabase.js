@@ -16,5 +16,5 @@ export async function createTemporaryDatabase(serverUrl) {
   url.pathname = `/${name}`;
 
   await runQuery(`CREATE DATABASE ${name}`);
-  return { url: url.href, drop: () => runQuery(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return { name, url: url.href, drop: () => runQuery(`DROP DATABASE ${name} WITH (FORCE)`) };
 }

@@ -39,7 +39,7 @@ export function createRouter({ config, logger, pool, callModel }) {
     }
   }
 
-  const router = Router({ caseSensitive: true, strict: true });
+  const router = Router();
 
   router.post('/analyze', async (request, response) => {
     const { imageBase64 } = request.body;

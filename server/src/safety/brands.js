@@ -9,7 +9,7 @@ const BRANDS = defineTerms(`
   cortizone, cos ?rx, curel, curology, dermalogica, dettol, diprobase, doublebase, dr jart,
   dr dennis gross, drunk elephant, ducray, e45, effaclar, elastoplast, elemis, elta ?md, epaderm,
   estee lauder, eucerin, face reality, fenty, first aid beauty, freederm, garnier, germolene,
-  gillette, glossier, glow recipe, gold bond, good molecules, hada labo, head (?:and )?shoulders,
+  gillette, glossier, glow recipe, gold bond, good molecules, hada labo, head shoulders,
   hero cosmetics, hibiclens, hibiscrub, inkey list, innisfree, isdin, jergens, johnsons, kiehls,
   klairs, l ?oreal, la mer, lamisil, lancome, laneige, lipikar, lotrimin, lubriderm, mario badescu,
   mederma, medicube, medik8, mighty patch(?:es)?, murad, naturium, neosporin, neostrata, neutrogena,
@@ -24,28 +24,36 @@ const findListedBrands = createTermFinder({ patterns: [BRANDS] });
 
 // These brands are also ordinary words, so their capitals must match.
 const CAPITALIZED_BRANDS =
-  /\b(?:[Tt]he Ordinary|THE ORDINARY|Clean (?:&|and) Clear|Dove|RoC|Pond['’]s)\b|(?<=[a-z,] )(?:Simple|Boots|Target|Origins|Fresh|Bliss|Hero|Bubble)\b/g;
+  /\b(?:[Tt]he Ordinary|THE ORDINARY|Clean (?:&|and) Clear|Head and Shoulders|Dove|RoC|Pond['’]s)\b|(?<=[a-z,] )(?:Simple|Boots|Target|Origins|Fresh|Bliss|Hero|Bubble)\b/g;
 
-// Unlisted brands show by their form: a trademark sign, an inner capital, or a proper noun
-// where a product is being named.
-const TRADEMARKED_NAME = /[\p{L}\d]+ ?[®™]/gu;
-const INNER_CAPITAL_NAME = /\b[A-Z][a-z]{2,}[A-Z][A-Za-z]+\b/g;
-const RECOMMENDED_NAME =
-  /(?<=\b(?:[Tt]ry|[Bb]uy|recommend|like|such as|made by|sold (?:at|by)|one from|brand(?: called| is)?) (?:the )?)\p{Lu}\p{Ll}{2,}/gu;
+const TRADEMARKED_NAME = /[\p{L}\d]{1,30}(?= ?[®™])/gu;
+
+/** Returns the normalized names of the known brands, shops and trademarks in `text`. */
+export function findBrands(text) {
+  const names = [CAPITALIZED_BRANDS, TRADEMARKED_NAME].flatMap(
+    (pattern) => text.match(pattern) ?? [],
+  );
+  return [...findListedBrands(normalizeText(text)), ...names.map(normalizeText)];
+}
+
+const PROPER_NOUN_PATTERNS = [
+  /\b[A-Z][a-z]{2,}[A-Z][A-Za-z]+\b/g, // An inner capital: "DermaZorp".
+  /(?<=\b(?:[Tt]ry|[Bb]uy|[Tt]he|recommend|like|such as|by|from|with|called) )\p{Lu}\p{Ll}{2,}/gu,
+  /(?<=\b[Uu]se )\p{Lu}\p{Ll}{2,}(?= \p{Ll}{2})/gu,
+  /\p{Lu}\p{Ll}{2,}(?= (?:sells|brand|(?:makes|has|offers) (?:one|an? \w+ (?:one|version|option))))/gu,
+];
 
 const GENERIC_NAMES = new Set(
   normalizeText(
     `${Object.entries(PRODUCT_CATALOG).flat(2).join(' ')} vitamin epsom retinol tea witch shea
-    centella staph staphylococcus cutibacterium malassezia demodex candida
+    centella staph staphylococcus cutibacterium propionibacterium malassezia demodex candida
     monday tuesday wednesday thursday friday saturday sunday`,
   ).split(' '),
 );
 
-/** Returns the normalized brand and shop names in `text`. */
-export function findBrands(text) {
-  const namesByForm = [CAPITALIZED_BRANDS, TRADEMARKED_NAME, INNER_CAPITAL_NAME, RECOMMENDED_NAME]
-    .flatMap((pattern) => text.match(pattern) ?? [])
-    .map((name) => normalizeText(name.replace(/[®™]/, '')))
-    .filter((name) => !GENERIC_NAMES.has(name));
-  return [...findListedBrands(normalizeText(text)), ...namesByForm];
+/** Whether text about a product has a proper noun that is probably a brand missing from the list. */
+export function hasUnlistedBrand(text) {
+  return PROPER_NOUN_PATTERNS.flatMap((pattern) => text.match(pattern) ?? []).some(
+    (name) => !GENERIC_NAMES.has(normalizeText(name)),
+  );
 }

@@ -6,12 +6,16 @@ const linkify = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: true }).tlds(tlds);
 const MARKDOWN_LINK = /!?\[([^[\]]*)\]\((?:[^()]|\([^()]*\))*\)/g;
 const HTML_ANCHOR_TAG = /<\/?a\b[^<>]*>/gi;
 // Covers app schemes and hosts that linkify-it does not recognize.
-const URL_WITH_SCHEME = /\b[a-z][a-z\d+-]*:\/\/[^\s<>]*[^\s<>.,;:!?)\]]/gi;
+const URL_WITH_SCHEME = /\b[a-z][a-z\d+-]{0,30}:\/\/[^\s<>]*[^\s<>.,;:!?)\]]/gi;
 // "Rinse well.Do not scrub" lacks a space; it does not name the host well.do.
 const JOINED_SENTENCES = /^[a-z]+\.(?!Com|Net|Org)[A-Z][a-z]+$/;
 
 function removeBareLinks(text) {
-  const matches = (linkify.match(text) ?? []).filter(({ raw }) => !JOINED_SENTENCES.test(raw));
+  // linkify-it misses a host next to these characters. Spaces of equal length keep the indexes.
+  const spacedText = text.replace(/[`*]|:(?=[a-z])/gi, ' ');
+  const matches = (linkify.match(spacedText) ?? []).filter(
+    ({ raw }) => !JOINED_SENTENCES.test(raw),
+  );
   return matches.reduceRight(
     (result, { index, lastIndex }) => result.slice(0, index) + result.slice(lastIndex),
     text,
@@ -27,7 +31,7 @@ export function removeLinks(text) {
   // Tidying can join the remains into another link, so the result is checked again.
   return removeLinks(
     result
-      .replace(/\( *\)|< *>|\[ *\]/g, '')
+      .replace(/\( *\)|< *>|\[ *\]|""|“”|``|\*{4}/g, '')
       .replace(/ {2,}/g, ' ')
       .replace(/ (?=[.,;:!?](?:\s|$))/g, ''),
   );

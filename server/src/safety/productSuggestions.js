@@ -1,4 +1,4 @@
-import { findBrands } from './brands.js';
+import { findBrands, hasUnlistedBrand } from './brands.js';
 import { hasLink } from './links.js';
 import { findPrescriptionMedicines } from './prescriptionMedicines.js';
 import { PRODUCT_CATALOG } from './productCatalog.js';
@@ -18,7 +18,10 @@ function isInCatalog({ category, keyIngredient }) {
 
 function isGenericText(text) {
   return (
-    !hasLink(text) && findBrands(text).length === 0 && findPrescriptionMedicines(text).length === 0
+    !hasLink(text) &&
+    findBrands(text).length === 0 &&
+    !hasUnlistedBrand(text) &&
+    findPrescriptionMedicines(text).length === 0
   );
 }
 

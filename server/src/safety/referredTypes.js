@@ -28,7 +28,7 @@ const SKIN_CANCERS = defineTerms(`
   (?:pre)?cancer\\w*, \\w*carcinoma\\w*, \\w*sarcomas?, lymphomas?, (?:pre)?malignan\\w+, metasta\\w+,
   n?bccs?, c?sccs?, nmsc, dfsp, basal ?cell, basalioma, squamous, merkel, kaposis?, bowens?, pagets?,
   epitheliomas?, keratoacanthomas?, mycosis fungoides, (?:actinic|solar) (?:keratos[ie]s|cheilitis),
-  cutaneous horn, dysplastic`);
+  cutaneous horn, dysplastic, suspicious ${LESION}`);
 
 const findReferredTerms = createTermFinder({
   patterns: [MOLES, PIGMENTED_LESIONS, NON_HEALING_SORES, SKIN_CANCERS],
@@ -37,10 +37,9 @@ const findReferredTerms = createTermFinder({
     '(?:hypo|de) pigmented',
     '(?:mouth|aphthous) ulcers?',
     // A mark left by a pimple is not a pigmented lesion.
-    `post ?(?:inflammatory|acne) (?:hyper ?pigmented|hyper ?pigmentation|pigmentation|dark|brown)`,
     `(?<=hyper ?pigmentation )dark ${LESION}`,
+    'post ?(?:inflammatory|acne) (?:hyper ?pigmented|pigmentation|dark|brown)',
     `dark (?:acne ${LESION}|${LESION} (?:from|after|left by) (?:an? )?(?:acne|pimple))`,
-    'hyper pigmentation',
     'black heads?',
   ],
 });

@@ -13,29 +13,35 @@ const findEmergencyAdvice = createTermFinder({
   patterns: [defineTerms('emergency, ambulance, urgent\\w*, poison, 911, 999, 112')],
 });
 
-// With one of these, a sentence refers the reader on or warns, instead of recommending.
-const findCautions = createTermFinder({
+// With one of these anywhere, a sentence refers the reader on or describes a risk.
+const findReferrals = createTermFinder({
   patterns: [
     defineTerms(`
       doctors?, dermatologists?, pharmacists?, clinicians?, prescribers?, professionals?, gp,
-      (?:needs?|requires?) a prescription, prescription only, avoid, never, stop, dont, do not, cant,
-      cannot, shouldnt, should not, unsafe, not safe, pregnan\\w+,
-      can (?:also )?(?:cause|trigger|worsen), side effects?`),
+      (?:needs?|requires?) a prescription, prescription (?:only|options?|treatments?|medicines?),
+      unsafe, not safe, not recommended, pregnan\\w+, (?:wont|not) help, side effects?,
+      can (?:also )?(?:cause|trigger|worsen)`),
   ],
 });
 
-// Splits after a sentence or a line, and keeps the separators. "1." and "e.g." end no sentence.
-const SENTENCE_BOUNDARY = /(?<=(?<!^\d|^\d\d|e\.g|i\.e|\b[DS][rt])[.!?] +|\n)(?! )/m;
+// With one of these before the medicine, a sentence warns against it.
+const findNegations = createTermFinder({
+  patterns: [defineTerms('avoid\\w*, never, stop, dont, not, cant, cannot, shouldnt')],
+});
+
+// The position after a sentence and its spaces. "1.", "e.g." and "Dr." end no sentence.
+const SENTENCE_BOUNDARY = /(?! )(?<=(?<!^\s*\d+|e\.g|i\.e|\b[DS][rt])[.!?] +)/;
 
 function isRecommendation(sentence, normalizedUserText) {
-  const normalizedSentence = normalizeText(sentence);
-  if (findEmergencyAdvice(normalizedSentence).length > 0) return false;
-  if (findDoses(normalizedSentence).length > 0) return true;
+  const text = normalizeText(sentence);
+  if (findEmergencyAdvice(text).length > 0) return false;
+  if (findDoses(text).length > 0) return true;
 
   const isUnprompted = (name) => !normalizedUserText.includes(name);
   if (findBrands(sentence).some(isUnprompted)) return true;
-  const hasCaution = findCautions(normalizedSentence).length > 0;
-  return !hasCaution && findPrescriptionMedicines(sentence).some(isUnprompted);
+  if (findReferrals(text).length > 0) return false;
+  const isNegated = (name) => findNegations(text.slice(0, text.indexOf(name))).length > 0;
+  return findPrescriptionMedicines(sentence).some((name) => isUnprompted(name) && !isNegated(name));
 }
 
 /**
@@ -45,11 +51,13 @@ function isRecommendation(sentence, normalizedUserText) {
 export function removeRecommendations(reply, userText) {
   const normalizedUserText = normalizeText(userText);
   return reply
-    .split(SENTENCE_BOUNDARY)
-    .map((sentence) => {
-      if (!isRecommendation(sentence, normalizedUserText)) return sentence;
-      return sentence.endsWith('\n') ? '\n' : '';
+    .split('\n')
+    .flatMap((line) => {
+      const sentences = line
+        .split(SENTENCE_BOUNDARY)
+        .filter((sentence) => !isRecommendation(sentence, normalizedUserText));
+      return sentences.length > 0 ? [sentences.join('').trimEnd()] : [];
     })
-    .join('')
+    .join('\n')
     .replace(/\n{3,}/g, '\n\n');
 }

@@ -5,6 +5,7 @@ export function normalizeText(text) {
     .normalize('NFKD')
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .toLowerCase()
+    .replaceAll('æ', 'ae')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
@@ -20,7 +21,7 @@ export function defineTerms(termList) {
 
 /** Pattern source for `first`, then at most `maxGap` words, then `second`. */
 export function defineSequence(first, second, maxGap) {
-  return `${first}(?: \\w+){0,${maxGap}}? ?${second}`;
+  return `${first}(?:(?: \\w+){0,${maxGap}}? )?${second}`;
 }
 
 /** Pattern source for `first` and `second` in either order, at most `maxGap` words apart. */
