@@ -36,7 +36,9 @@ export function createArchiveExporter({ database, photoStore, fileSystem, clock 
   }
 
   async function collectContents(progress) {
-    const snapshot = await database.read(readSnapshot);
+    const snapshot = await database.read((connection) =>
+      readSnapshot(connection, progress.checkpoint),
+    );
     const advance = progress.startPhase(MEASURED_PERCENT, snapshot.scans.length);
     const recordFiles = [];
     for (const [collectionName, records] of Object.entries(snapshot)) {

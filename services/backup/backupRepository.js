@@ -4,15 +4,26 @@ import { findDraft } from '../database/draftRepository';
 import { listLatestScans } from '../database/scanQueries';
 import { insertAnalysis, insertScan, updateScanState } from '../database/scanRepository';
 
-// SQLite reads a negative LIMIT as no limit.
-const ALL_ROWS = { offset: 0, limit: -1 };
+const PAGE_SIZE = 250;
 
-/** Lists every record. Within one `database.read`, no write comes between the three queries. */
-export async function readSnapshot(connection) {
+/**
+ * Lists every record, and awaits `onPage()` between queries. Within one `database.read`, no write
+ * comes between them.
+ */
+export async function readSnapshot(connection, onPage) {
+  async function listAll(listPage) {
+    const records = [];
+    for (let offset = 0; records.length === offset; offset += PAGE_SIZE) {
+      records.push(...(await listPage(connection, { offset, limit: PAGE_SIZE })));
+      await onPage();
+    }
+    return records;
+  }
+
   return {
-    bumps: await listBumps(connection, ALL_ROWS),
-    scans: (await listLatestScans(connection, ALL_ROWS)).reverse(),
-    messages: (await listMessages(connection, ALL_ROWS)).reverse(),
+    bumps: await listAll(listBumps),
+    scans: (await listAll(listLatestScans)).reverse(),
+    messages: (await listAll(listMessages)).reverse(),
   };
 }
 

@@ -22,11 +22,13 @@ export function createBackupService(dependencies) {
   /** @param {TransferOptions} [options] */
   async function exportBackup(options) {
     const progress = createProgress({ ...options, clock });
-    await exporter.shareFile({
-      baseName: 'dapple-backup',
-      extension: 'zip',
-      writeFile: (uri) => exportArchive(uri, progress).catch(rethrowStorageError),
-    });
+    await exporter
+      .shareFile({
+        baseName: 'dapple-backup',
+        extension: 'zip',
+        writeFile: (uri) => exportArchive(uri, progress),
+      })
+      .catch(rethrowStorageError);
   }
 
   /**
