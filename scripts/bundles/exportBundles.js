@@ -6,37 +6,51 @@ const { createTemporaryDirectory, readJson, runExpoBinary } = require('../suppor
 // app.config.js requires an address. The exported bundles are measured and never run.
 const PLACEHOLDER_API_URL = 'https://api.example.com';
 
-function readBundle(outputDirectory, { bundle, assets }) {
+function runExport(options, cacheDirectory) {
+  const outputDirectory = createTemporaryDirectory();
+  const args = ['--platform', 'ios', '--platform', 'android', '--output-dir', outputDirectory];
+  runExpoBinary('expo', ['export', ...args, ...options], {
+    env: { EXPO_PUBLIC_API_URL: PLACEHOLDER_API_URL, TMPDIR: cacheDirectory },
+  });
+  return outputDirectory;
+}
+
+function readFileMetadata(outputDirectory, platform) {
+  return readJson(outputDirectory, 'metadata.json').fileMetadata[platform];
+}
+
+function readSizes(outputDirectory, platform) {
+  const { bundle, assets } = readFileMetadata(outputDirectory, platform);
   const getFileSize = (filePath) => fs.statSync(path.join(outputDirectory, filePath)).size;
   const assetPaths = [...new Set(assets.map((asset) => asset.path))];
   return {
     isBytecode: path.extname(bundle) === '.hbc',
     codeBytes: getFileSize(bundle),
     assetBytes: assetPaths.reduce((total, assetPath) => total + getFileSize(assetPath), 0),
-    sourcePaths: readJson(outputDirectory, `${bundle}.map`).sources,
   };
+}
+
+function readSourcePaths(outputDirectory, platform) {
+  const { bundle } = readFileMetadata(outputDirectory, platform);
+  return readJson(outputDirectory, `${bundle}.map`).sources;
 }
 
 /** Exports the production entry point and returns the sizes and source files of each bundle. */
 function exportBundles() {
-  const temporaryDirectory = createTemporaryDirectory();
-  const outputDirectory = path.join(temporaryDirectory, 'export');
-  const args = ['--platform', 'ios', '--platform', 'android', '--source-maps'];
+  // Metro caches transformed files, with the address inlined, under TMPDIR. A private cache keeps
+  // the placeholder out of later builds.
+  const cacheDirectory = createTemporaryDirectory();
 
-  runExpoBinary('expo', ['export', ...args, '--output-dir', outputDirectory], {
-    env: {
-      EXPO_PUBLIC_API_URL: PLACEHOLDER_API_URL,
-      // Metro caches transformed files, with the address inlined, under TMPDIR. A private cache
-      // keeps the placeholder out of later builds.
-      TMPDIR: temporaryDirectory,
-    },
+  // Source maps move the debug information out of the bytecode, which would understate the size of
+  // a build without them. The sizes therefore come from a separate, default export.
+  const defaultExportDirectory = runExport([], cacheDirectory);
+  const sourceMapExportDirectory = runExport(['--source-maps'], cacheDirectory);
+
+  const readBundle = (platform) => ({
+    ...readSizes(defaultExportDirectory, platform),
+    sourcePaths: readSourcePaths(sourceMapExportDirectory, platform),
   });
-
-  const { fileMetadata } = readJson(outputDirectory, 'metadata.json');
-  return {
-    ios: readBundle(outputDirectory, fileMetadata.ios),
-    android: readBundle(outputDirectory, fileMetadata.android),
-  };
+  return { ios: readBundle('ios'), android: readBundle('android') };
 }
 
 module.exports = { exportBundles };
