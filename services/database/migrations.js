@@ -1,3 +1,13 @@
+/** Part of migration 1: adds (`+`) or subtracts (`-`) a trigger's `row` in its bump's totals. */
+const buildTotalsUpdate = (operator, row) => `
+    UPDATE bumps SET
+      scan_count = scan_count ${operator} 1,
+      mild_count = mild_count ${operator} (${row}.severity IS 'mild'),
+      moderate_count = moderate_count ${operator} (${row}.severity IS 'moderate'),
+      severe_count = severe_count ${operator} (${row}.severity IS 'severe'),
+      last_scan_at = (SELECT ifnull(max(taken_at), '') FROM scans WHERE bump_id = ${row}.bump_id)
+    WHERE id = ${row}.bump_id`;
+
 /**
  * Migration N (1-based) takes the schema from `user_version` N - 1 to N. A released migration is
  * never edited: append a new one. Timestamps are ISO 8601 strings in UTC, so they sort as text.
@@ -12,9 +22,19 @@ export const MIGRATIONS = [
     archived INTEGER NOT NULL DEFAULT 0,
     -- Maintained by the triggers on scans, so that History reads one page from an index.
     scan_count INTEGER NOT NULL DEFAULT 0,
-    last_scan_at TEXT
+    mild_count INTEGER NOT NULL DEFAULT 0,
+    moderate_count INTEGER NOT NULL DEFAULT 0,
+    severe_count INTEGER NOT NULL DEFAULT 0,
+    last_scan_at TEXT NOT NULL DEFAULT ''
   );
+  -- SQLite takes a join's order from these only because they are UNIQUE over NOT NULL columns.
   CREATE UNIQUE INDEX bumps_by_recency ON bumps (archived, last_scan_at DESC, id);
+  CREATE UNIQUE INDEX bumps_with_mild ON bumps (archived, last_scan_at DESC, id)
+    WHERE mild_count > 0;
+  CREATE UNIQUE INDEX bumps_with_moderate ON bumps (archived, last_scan_at DESC, id)
+    WHERE moderate_count > 0;
+  CREATE UNIQUE INDEX bumps_with_severe ON bumps (archived, last_scan_at DESC, id)
+    WHERE severe_count > 0;
 
   CREATE TABLE scans (
     id TEXT PRIMARY KEY NOT NULL,
@@ -26,9 +46,12 @@ export const MIGRATIONS = [
     note TEXT NOT NULL DEFAULT '' CHECK (length(note) <= 500),
     attempts INTEGER NOT NULL DEFAULT 0,
     failure_reason TEXT,
-    next_attempt_at TEXT
+    next_attempt_at TEXT,
+    -- Copied from the analysis by a trigger.
+    severity TEXT
   );
   CREATE INDEX scans_by_bump ON scans (bump_id, taken_at DESC, id);
+  CREATE INDEX scans_by_severity ON scans (bump_id, severity, taken_at DESC, id);
   CREATE INDEX scans_by_creation ON scans (created_at);
   CREATE INDEX scans_by_status ON scans (status, created_at);
 
@@ -40,7 +63,6 @@ export const MIGRATIONS = [
     fields_json TEXT NOT NULL
   );
   CREATE INDEX analyses_by_creation ON analyses (created_at, id);
-  CREATE INDEX analyses_by_severity ON analyses (severity, scan_id);
 
   CREATE TABLE chat_messages (
     id TEXT PRIMARY KEY NOT NULL,
@@ -73,27 +95,23 @@ export const MIGRATIONS = [
 
   CREATE TRIGGER scan_inserted AFTER INSERT ON scans BEGIN
     DELETE FROM unreferenced_photos WHERE file_name = new.photo_file_name;
-    UPDATE bumps SET
-      scan_count = scan_count + 1,
-      last_scan_at = (SELECT max(taken_at) FROM scans WHERE bump_id = new.bump_id)
-    WHERE id = new.bump_id;
+    ${buildTotalsUpdate('+', 'new')};
   END;
 
   CREATE TRIGGER scan_deleted AFTER DELETE ON scans BEGIN
     INSERT OR IGNORE INTO unreferenced_photos VALUES (old.photo_file_name);
-    UPDATE bumps SET
-      scan_count = scan_count - 1,
-      last_scan_at = (SELECT max(taken_at) FROM scans WHERE bump_id = old.bump_id)
-    WHERE id = old.bump_id;
+    ${buildTotalsUpdate('-', 'old')};
     DELETE FROM bumps WHERE id = old.bump_id AND scan_count = 0;
   END;
 
-  CREATE TRIGGER scan_moved AFTER UPDATE OF bump_id ON scans BEGIN
-    UPDATE bumps SET
-      scan_count = (SELECT count(*) FROM scans WHERE bump_id = bumps.id),
-      last_scan_at = (SELECT max(taken_at) FROM scans WHERE bump_id = bumps.id)
-    WHERE id IN (old.bump_id, new.bump_id);
+  CREATE TRIGGER scan_updated AFTER UPDATE OF bump_id, severity ON scans BEGIN
+    ${buildTotalsUpdate('-', 'old')};
+    ${buildTotalsUpdate('+', 'new')};
     DELETE FROM bumps WHERE id = old.bump_id AND scan_count = 0;
+  END;
+
+  CREATE TRIGGER analysis_inserted AFTER INSERT ON analyses BEGIN
+    UPDATE scans SET severity = new.severity WHERE id = new.scan_id;
   END;
 
   CREATE TRIGGER draft_inserted AFTER INSERT ON scan_draft BEGIN

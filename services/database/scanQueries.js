@@ -9,11 +9,23 @@ const SELECT_SCANS = `
   JOIN bumps ON bumps.id = scans.bump_id
   LEFT JOIN analyses ON analyses.scan_id = scans.id`;
 
-// A null $scanIds selects every scan; a JSON array restricts the query to those IDs.
-const SCAN_ID_CONDITION =
-  '($scanIds IS NULL OR scans.id IN (SELECT value FROM json_each($scanIds)))';
+// CROSS JOIN fixes the join order, so that the indexes do the sorting.
+const SELECT_SCANS_BY_BUMP = `
+  SELECT ${SCAN_COLUMNS} FROM bumps
+  CROSS JOIN scans ON scans.bump_id = bumps.id
+  LEFT JOIN analyses ON analyses.scan_id = scans.id`;
 
-const encodeScanIds = (scanIds) => scanIds && JSON.stringify(scanIds);
+const HISTORY_ORDER = `
+  ORDER BY bumps.archived, bumps.last_scan_at DESC, bumps.id, scans.taken_at DESC, scans.id`;
+
+/** Each condition selects the partial index of the bumps that have a scan of that severity. */
+const SEVERITY_CONDITIONS = {
+  mild: "bumps.mild_count > 0 AND scans.severity = 'mild'",
+  moderate: "bumps.moderate_count > 0 AND scans.severity = 'moderate'",
+  severe: "bumps.severe_count > 0 AND scans.severity = 'severe'",
+};
+
+const SCAN_ID_CONDITION = 'scans.id IN (SELECT value FROM json_each(?))';
 
 function mapScan(row) {
   return {
@@ -87,35 +99,46 @@ export function listBumpScans(connection, bumpId, { offset, limit }) {
   );
 }
 
-/** Lists scans grouped by bump. CROSS JOIN fixes the join order, so the indexes do the sorting. */
-export function listHistoryScans(connection, { severity, scanIds, offset, limit }) {
+/** Lists scans grouped by bump. A null `severity` selects every scan. */
+export function listHistoryScans(connection, severity, { offset, limit }) {
+  const condition = severity ? SEVERITY_CONDITIONS[severity] : 'TRUE';
   return selectScans(
     connection,
-    `SELECT ${SCAN_COLUMNS} FROM bumps
-     CROSS JOIN scans ON scans.bump_id = bumps.id
-     LEFT JOIN analyses ON analyses.scan_id = scans.id
-     WHERE ${SCAN_ID_CONDITION} AND ($severity IS NULL OR analyses.severity = $severity)
-     ORDER BY bumps.archived, bumps.last_scan_at DESC, bumps.id, scans.taken_at DESC, scans.id
-     LIMIT $limit OFFSET $offset`,
-    { $scanIds: encodeScanIds(scanIds), $severity: severity, $limit: limit, $offset: offset },
+    `${SELECT_SCANS_BY_BUMP} WHERE ${condition} ${HISTORY_ORDER} LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+}
+
+/** Lists the scans with `scanIds` in the order of `listHistoryScans`. */
+export function listHistoryScansById(connection, scanIds, { offset, limit }) {
+  return selectScans(
+    connection,
+    `${SELECT_SCANS} WHERE ${SCAN_ID_CONDITION} ${HISTORY_ORDER} LIMIT ? OFFSET ?`,
+    [JSON.stringify(scanIds), limit, offset],
+  );
+}
+
+function selectSeverityPoints(connection, condition, parameters) {
+  return connection.getAllAsync(
+    `SELECT id, taken_at AS takenAt, severity, photo_file_name AS photoFileName FROM scans
+     WHERE ${condition} AND severity IS NOT NULL ORDER BY taken_at, id DESC`,
+    parameters,
   );
 }
 
 /** Lists `{id, takenAt, severity, photoFileName}` for a bump's analyzed scans, oldest first. */
-export function listSeverityPoints(connection, bumpId, scanIds) {
-  return connection.getAllAsync(
-    `SELECT scans.id, scans.taken_at AS takenAt, analyses.severity,
-       scans.photo_file_name AS photoFileName
-     FROM scans JOIN analyses ON analyses.scan_id = scans.id
-     WHERE scans.bump_id = $bumpId AND ${SCAN_ID_CONDITION}
-     ORDER BY scans.taken_at, scans.id DESC`,
-    { $bumpId: bumpId, $scanIds: encodeScanIds(scanIds) },
-  );
+export function listSeverityPoints(connection, bumpId) {
+  return selectSeverityPoints(connection, 'bump_id = ?', [bumpId]);
+}
+
+/** Like `listSeverityPoints`, for the scans with `scanIds`. */
+export function listSeverityPointsById(connection, scanIds) {
+  return selectSeverityPoints(connection, SCAN_ID_CONDITION, [JSON.stringify(scanIds)]);
 }
 
 export async function countAnalyzedScans(connection, bumpId) {
   const { scanCount } = await connection.getFirstAsync(
-    "SELECT count(*) AS scanCount FROM scans WHERE bump_id = ? AND +status = 'done'",
+    'SELECT mild_count + moderate_count + severe_count AS scanCount FROM bumps WHERE id = ?',
     [bumpId],
   );
   return scanCount;

@@ -24,10 +24,10 @@ export function createScanReader({ database, photoStore, entitlement, clock }) {
     });
   }
 
-  /** Runs `query(connection, unlockedScanIds)`, where null stands for all scans, and redacts. */
+  /** Runs `query(connection, access)`, and redacts the scans that it returns. */
   function readScans(query) {
     return readWithAccess(async (connection, access) => {
-      const scans = await query(connection, getUnlockedScanIds(access));
+      const scans = await query(connection, access);
       return scans.map((scan) => addPhotoUri(redactScan(scan, access)));
     });
   }
@@ -56,24 +56,22 @@ export function createScanReader({ database, photoStore, entitlement, clock }) {
 
     /** A severity filter matches unlocked scans only, as a match would reveal the severity. */
     listHistoryScans: (severity, page) =>
-      readScans((connection, unlockedScanIds) =>
-        scanQueries.listHistoryScans(connection, {
-          ...page,
-          severity,
-          scanIds: severity && unlockedScanIds,
-        }),
-      ),
+      readScans((connection, access) => {
+        if (access.isSubscriber || !severity) {
+          return scanQueries.listHistoryScans(connection, severity, page);
+        }
+        const scanIds = findUnlockedIds(access, (scan) => scan.analysis.severity === severity);
+        return scanQueries.listHistoryScansById(connection, scanIds, page);
+      }),
 
     /** Resolves with the bump, its unlocked results (`points`) and its count of locked results. */
     getBumpOverview: (bumpId) =>
       readWithAccess(async (connection, access) => {
         const bump = await findBump(connection, bumpId);
         if (!bump) return null;
-        const scanIds = getUnlockedScanIds(access);
-        const points = await scanQueries.listSeverityPoints(connection, bumpId, scanIds);
-        const lockedResultCount = access.isSubscriber
-          ? 0
-          : (await scanQueries.countAnalyzedScans(connection, bumpId)) - points.length;
+        const points = await listUnlockedPoints(connection, bumpId, access);
+        const resultCount = await scanQueries.countAnalyzedScans(connection, bumpId);
+        const lockedResultCount = resultCount - points.length;
         return { bump, points: points.map(addPhotoUri), lockedResultCount };
       }),
 
@@ -94,6 +92,13 @@ export function createScanReader({ database, photoStore, entitlement, clock }) {
   };
 }
 
-function getUnlockedScanIds({ isSubscriber, latestAnalyzedScans }) {
-  return isSubscriber ? null : latestAnalyzedScans.map(({ id }) => id);
+/** Returns the IDs of a free user's unlocked results that satisfy `predicate`. */
+function findUnlockedIds({ latestAnalyzedScans }, predicate) {
+  return latestAnalyzedScans.filter(predicate).map(({ id }) => id);
+}
+
+function listUnlockedPoints(connection, bumpId, access) {
+  if (access.isSubscriber) return scanQueries.listSeverityPoints(connection, bumpId);
+  const scanIds = findUnlockedIds(access, (scan) => scan.bumpId === bumpId);
+  return scanQueries.listSeverityPointsById(connection, scanIds);
 }
