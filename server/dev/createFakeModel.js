@@ -5,7 +5,7 @@ import { LONG_ANALYSIS, LONG_CHAT_REPLY } from './longTextFixture.js';
 
 const SLOW_DELAY_MS = 8000;
 
-const CHAT_REPLY =
+export const CHAT_REPLY =
   'A simple routine is usually the best start. Wash with a gentle cleanser morning and evening, ' +
   'follow with an oil-free moisturizer, and wear sunscreen during the day.\n\n' +
   'Add one new product at a time and give it 4 to 6 weeks. Try not to squeeze the bump, because ' +

@@ -23,23 +23,32 @@ const MAX_RESPONSE_BYTES = 1024 * 1024;
 // Some providers report a filtered prompt as an HTTP 400 with one of these error codes.
 const REFUSAL_ERROR_CODES = ['content_filter', 'content_policy_violation'];
 
-function buildRequestBody(config, { messages, imageBase64, responseSchema }) {
+const IMAGE_URL_PREFIX = 'data:image/jpeg;base64,';
+
+/** Returns the JSON request body as a list of chunks. */
+function buildBodyChunks(config, { messages, imageBase64, responseSchema }) {
   const providerMessages = messages.map(({ role, text }) => ({ role, content: text }));
   if (imageBase64) {
     providerMessages.at(-1).content = [
       { type: 'text', text: messages.at(-1).text },
-      { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${imageBase64}` } },
+      { type: 'image_url', image_url: { url: IMAGE_URL_PREFIX } },
     ];
   }
-  return JSON.stringify({
+  const json = JSON.stringify({
     model: config.MODEL_NAME,
     [config.MODEL_TOKEN_LIMIT_FIELD]: config.MODEL_MAX_OUTPUT_TOKENS,
-    messages: providerMessages,
     response_format: responseSchema && {
       type: 'json_schema',
       json_schema: { name: 'response', strict: true, schema: responseSchema },
     },
+    messages: providerMessages,
   });
+  if (!imageBase64) return [json];
+
+  // Validated base64 needs no escaping. Sending it as its own chunk avoids a copy of the image,
+  // and JSON.stringify over it would be the most expensive step of the request.
+  const imageIndex = json.lastIndexOf(IMAGE_URL_PREFIX) + IMAGE_URL_PREFIX.length;
+  return [json.slice(0, imageIndex), imageBase64, json.slice(imageIndex)];
 }
 
 const parseTokenCount = (value) => (Number.isSafeInteger(value) && value > 0 ? value : 0);
@@ -74,14 +83,17 @@ export function createModelClient(config) {
   const dispatcher = new Agent({ maxResponseSize: MAX_RESPONSE_BYTES });
 
   return async function callModel(modelRequest) {
+    const chunks = buildBodyChunks(config, modelRequest);
+    const byteCount = chunks.reduce((sum, chunk) => sum + Buffer.byteLength(chunk), 0);
     const response = await request(url, {
       dispatcher,
       method: 'POST',
       headers: {
         authorization: `Bearer ${config.MODEL_API_KEY}`,
         'content-type': 'application/json',
+        'content-length': String(byteCount),
       },
-      body: buildRequestBody(config, modelRequest),
+      body: chunks,
       signal: modelRequest.signal,
     }).catch(throwConnectionError);
     const responseText = await response.body.text().catch(throwConnectionError);

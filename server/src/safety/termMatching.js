@@ -39,6 +39,7 @@ export function createTermFinder({ patterns, exceptions = [] }) {
   const exceptionPatterns = exceptions.map(compilePattern);
 
   return function findTerms(normalizedText) {
+    if (normalizedText.search(termPattern) === -1) return [];
     const maskedText = exceptionPatterns.reduce(
       (text, pattern) => text.replace(pattern, '_'),
       normalizedText,
