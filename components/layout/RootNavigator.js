@@ -1,0 +1,43 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/ServicesContext';
+import { useTheme } from '../../hooks/useTheme';
+
+/** Every route but the disclaimer is listed inside the guard, which also applies to deep links. */
+export function RootNavigator() {
+  const { appState } = useServices();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const hasAccepted = useStore(appState.store, (state) => state.disclaimerAcceptedAt !== null);
+
+  const screenOptions = {
+    headerShown: false,
+    contentStyle: { backgroundColor: colors.background },
+    animation: isMotionReduced ? 'none' : 'default',
+  };
+  // These screens slide up but are not native modals, which would sit above the app lock.
+  const riseOptions = { animation: isMotionReduced ? 'none' : 'slide_from_bottom' };
+  const fadeOptions = { animation: isMotionReduced ? 'none' : 'fade' };
+
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Protected guard={hasAccepted}>
+        <Stack.Screen name="(tabs)" options={fadeOptions} />
+        <Stack.Screen name="capture" options={{ ...riseOptions, gestureEnabled: false }} />
+        <Stack.Screen name="camera" options={fadeOptions} />
+        <Stack.Screen name="analyzing/[id]" options={fadeOptions} />
+        <Stack.Screen name="scan/[id]" />
+        <Stack.Screen name="photo/[id]" options={fadeOptions} />
+        <Stack.Screen name="bump/[id]" />
+        <Stack.Screen name="compare/[id]" />
+        <Stack.Screen name="paywall" options={riseOptions} />
+        <Stack.Screen name="about/[topic]" />
+        <Stack.Screen name="+not-found" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasAccepted}>
+        <Stack.Screen name="disclaimer" options={fadeOptions} />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { useSubscriberGate } from '../../hooks/usePaywall';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { createStylesHook } from '../../hooks/useTheme';
+import { translate } from '../../i18n';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { SIZES, SPACING } from '../../utils/theme';
+import { LIMITED_FONT_SCALE } from '../../utils/typography';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { getFloatingBarStyle } from './floatingBarStyle';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.home', icon: 'home' },
+  { routeName: 'history', labelKey: 'tabs.history', icon: 'time' },
+  { routeName: 'chat', labelKey: 'tabs.chat', icon: 'chatbubble-ellipses', isPaid: true },
+  { routeName: 'settings', labelKey: 'tabs.settings', icon: 'settings' },
+];
+
+export function TabBar({ state, navigation }) {
+  const styles = useStyles();
+  const { bottomInset } = useScreenInsets();
+  const runAsSubscriber = useSubscriberGate();
+
+  function selectTab({ routeName, isPaid }) {
+    playSelectionHaptic();
+    const navigate = () => navigation.navigate(routeName);
+    if (isPaid) runAsSubscriber(navigate);
+    else navigate();
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+      {TABS.map((tab) => {
+        const isSelected = state.routes[state.index].name === tab.routeName;
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <Touchable
+            key={tab.routeName}
+            role="tab"
+            aria-label={translate(tab.labelKey)}
+            aria-selected={isSelected}
+            onPress={() => selectTab(tab)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} color={color} />
+            <AppText variant="tab" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+              {translate(tab.labelKey)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { ...getFloatingBarStyle(colors), height: SIZES.tabBar, paddingHorizontal: SPACING.xs },
+  tab: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+  },
+}));
