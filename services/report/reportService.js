@@ -1,0 +1,56 @@
+import { AppError } from '../../domain/AppError';
+import { buildReportHtml } from './reportHtml';
+
+/** The printer holds every photo in memory, so a report lists at most this many latest scans. */
+const MAX_SCAN_COUNT = 100;
+const REPORT_PHOTO_FORMAT = { maxEdge: 800, quality: 0.75 };
+
+/** A bump's progress as a file to share. It reads through `scanReader`, so the free limits apply. */
+export function createReportService(dependencies) {
+  const { scanReader, photoEncoder, fileSystem, printer, viewCapture, exporter, clock } =
+    dependencies;
+
+  // iOS cannot load local files while printing, so photos are embedded.
+  async function embedPhoto(scan) {
+    if (!scan.photoUri || !(await fileSystem.hasFile(scan.photoUri))) return scan;
+    const photoBase64 = await photoEncoder.encodeBase64(scan.photoUri, REPORT_PHOTO_FORMAT);
+    return { ...scan, photoBase64 };
+  }
+
+  async function createHtml(bumpId) {
+    const overview = await scanReader.getBumpOverview(bumpId);
+    if (!overview) throw new AppError('unexpected', `Bump ${bumpId} does not exist`);
+    const latestScans = await scanReader.listBumpScans(bumpId, {
+      offset: 0,
+      limit: MAX_SCAN_COUNT,
+    });
+    const scans = [];
+    for (const scan of latestScans.reverse()) {
+      // A locked scan appears only for its warning, which is never withheld.
+      if (!scan.isLocked || scan.careWarning) scans.push(await embedPhoto(scan));
+    }
+    return buildReportHtml({ ...overview, scans, now: clock.getNow() });
+  }
+
+  function shareDoctorReport(bumpId) {
+    return exporter.shareFile({
+      baseName: 'dapple-report',
+      extension: 'pdf',
+      async writeFile(uri) {
+        await fileSystem.moveFile(await printer.printToFile(await createHtml(bumpId)), uri);
+      },
+    });
+  }
+
+  function shareComparisonImage(viewRef) {
+    return exporter.shareFile({
+      baseName: 'dapple-comparison',
+      extension: 'jpg',
+      async writeFile(uri) {
+        await fileSystem.writeBase64(uri, await viewCapture.captureBase64(viewRef));
+      },
+    });
+  }
+
+  return { shareDoctorReport, shareComparisonImage };
+}
