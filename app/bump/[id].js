@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { useLocalSearchParams } from 'expo-router';
+import { BumpOverview } from '../../components/bump/BumpOverview';
+import { useBumpMenu } from '../../components/bump/useBumpMenu';
+import { QueryFallback, RecordFallbackScreen } from '../../components/common/QueryFallback';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ScanListRow } from '../../components/scan/ScanListRow';
+import { useNow } from '../../hooks/useNow';
+import { usePaywall } from '../../hooks/usePaywall';
+import { useBumpOverview, useBumpScans } from '../../hooks/useScans';
+import { useContentPadding } from '../../hooks/useScreenInsets';
+import { translate } from '../../i18n';
+import { formatRelativeDate, formatTime } from '../../utils/dateFormat';
+import { getScanTitle, joinCaption } from '../../utils/labels';
+
+export default function BumpScreen() {
+  const { id } = useLocalSearchParams();
+  const overviewQuery = useBumpOverview(id);
+  const scansQuery = useBumpScans(id);
+  const openPaywall = usePaywall();
+  if (!overviewQuery.data)
+    return <RecordFallbackScreen title={translate('bump.title')} query={overviewQuery} />;
+  return (
+    <BumpDetail overview={overviewQuery.data} scansQuery={scansQuery} openPaywall={openPaywall} />
+  );
+}
+
+function describePosition(scan, bump) {
+  if (scan.takenAt === bump.firstScanAt) return translate('bump.firstScan');
+  const dayNumber = differenceInCalendarDays(scan.takenAt, bump.firstScanAt);
+  return dayNumber === 0 ? formatTime(scan.takenAt) : translate('bump.dayNumber', { dayNumber });
+}
+
+function BumpDetail({ overview, scansQuery, openPaywall }) {
+  const openMenu = useBumpMenu(overview.bump);
+  const padding = useContentPadding({ hasHeader: true });
+  const now = useNow();
+  const scans = scansQuery.data ?? [];
+
+  const renderScan = ({ item: scan, index }) => (
+    <ScanListRow
+      scan={scan}
+      title={formatRelativeDate(scan.takenAt, now)}
+      subtitle={joinCaption(describePosition(scan, overview.bump), getScanTitle(scan))}
+      isFirst={index === 0}
+      isLast={index === scans.length - 1}
+      openPaywall={openPaywall}
+    />
+  );
+
+  return (
+    <Screen header={<Header title={translate('bump.title')} onOpenMenu={openMenu} />}>
+      <FlashList
+        data={scans}
+        keyExtractor={(scan) => scan.id}
+        renderItem={renderScan}
+        onEndReached={scansQuery.loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<BumpOverview overview={overview} onUnlock={openPaywall} />}
+        ListEmptyComponent={<QueryFallback query={scansQuery} />}
+        contentContainerStyle={padding}
+      />
+    </Screen>
+  );
+}

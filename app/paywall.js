@@ -1,0 +1,77 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { AppText } from '../components/common/AppText';
+import { BrandMark } from '../components/common/BrandMark';
+import { Button, TextButton } from '../components/common/Button';
+import { FeatureList } from '../components/common/FeatureList';
+import { Column, Row } from '../components/common/Flex';
+import { PageTitle } from '../components/common/Titles';
+import { ScrollScreen } from '../components/layout/Screen';
+import { PlanCard } from '../components/paywall/PlanCard';
+import { useEntitlement } from '../contexts/EntitlementContext';
+import { useOffering, usePurchase, useRestore } from '../hooks/useBilling';
+import { useGoBack } from '../hooks/useGoBack';
+import { translate } from '../i18n';
+
+const BENEFIT_ICONS = {
+  scans: 'infinite-outline',
+  details: 'reader-outline',
+  chat: 'chatbubble-ellipses-outline',
+  history: 'time-outline',
+};
+
+export default function PaywallScreen() {
+  const { isSubscriber } = useEntitlement();
+  const goBack = useGoBack();
+  const offering = useOffering();
+  const [purchase, isPurchasing] = usePurchase();
+  const [restore, isRestoring] = useRestore();
+
+  // A purchase, a restore and a delayed approval all close the Paywall this way.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSubscriber) goBack();
+    }, [isSubscriber, goBack]),
+  );
+
+  const footer = (
+    <Column>
+      <Button
+        label={translate('paywall.subscribe')}
+        isLoading={isPurchasing}
+        disabled={isRestoring}
+        onPress={purchase}
+      />
+      <Row justify="space-around" isWrapping>
+        <TextButton
+          label={translate('paywall.restore')}
+          disabled={isPurchasing || isRestoring}
+          onPress={restore}
+        />
+        <TextButton
+          label={translate('about.terms.name')}
+          color="textMuted"
+          onPress={() => router.navigate('/about/terms')}
+        />
+        <TextButton
+          label={translate('about.privacy.name')}
+          color="textMuted"
+          onPress={() => router.navigate('/about/privacy')}
+        />
+      </Row>
+    </Column>
+  );
+
+  return (
+    <ScrollScreen gap="lg" footer={footer}>
+      <Row justify="space-between">
+        <BrandMark size={52} />
+        <TextButton label={translate('common.close')} onPress={goBack} />
+      </Row>
+      <PageTitle eyebrow={translate('subscriptionName')} title={translate('paywall.title')} />
+      <FeatureList catalogKey="paywall.benefits" icons={BENEFIT_ICONS} />
+      <PlanCard offering={offering} />
+      <AppText variant="caption">{translate('paywall.renewalTerms')}</AppText>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { RecordFallbackScreen } from '../../components/common/QueryFallback';
+import { Header } from '../../components/layout/Header';
+import { ScrollScreen } from '../../components/layout/Screen';
+import { AnalysisDetails } from '../../components/scan/AnalysisDetails';
+import { AnalysisSummary } from '../../components/scan/AnalysisSummary';
+import { CareBanner } from '../../components/scan/CareBanner';
+import { LockedDetails } from '../../components/scan/LockedDetails';
+import { LockedScanState } from '../../components/scan/LockedScanState';
+import { ScanPhoto } from '../../components/scan/ScanPhoto';
+import { ScanRecordCard } from '../../components/scan/ScanRecordCard';
+import { UnanalyzedStatus } from '../../components/scan/UnanalyzedStatus';
+import { useScanMenu } from '../../components/scan/useScanMenu';
+import { useServices } from '../../contexts/ServicesContext';
+import { usePaywall, useSubscriberGate } from '../../hooks/usePaywall';
+import { useScan } from '../../hooks/useScans';
+import { translate } from '../../i18n';
+import { LIMITED_FONT_SCALE } from '../../utils/typography';
+
+export default function ResultScreen() {
+  const { id } = useLocalSearchParams();
+  const { chat } = useServices();
+  const query = useScan(id);
+  // This hook lives here because subscribing reloads the scan, which unmounts `Result`.
+  const runAsSubscriber = useSubscriberGate();
+
+  function openChat() {
+    chat.attachScan(id);
+    router.dismissTo('/chat');
+  }
+
+  if (!query.data) return <RecordFallbackScreen title={translate('result.title')} query={query} />;
+  return <Result scan={query.data} onAskAssistant={() => runAsSubscriber(openChat)} />;
+}
+
+function Result({ scan, onAskAssistant }) {
+  const openMenu = useScanMenu(scan);
+  const { analysis } = scan;
+
+  const footer = (
+    <>
+      {analysis && (
+        <Button
+          label={translate('result.askAssistant')}
+          icon="chatbubble-ellipses-outline"
+          variant={analysis.hasDetails ? 'filled' : 'tinted'}
+          onPress={onAskAssistant}
+        />
+      )}
+      <AppText variant="caption" isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        {translate('result.disclaimer')}
+      </AppText>
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      header={
+        <Header title={translate(analysis ? 'result.title' : 'scan.title')} onOpenMenu={openMenu} />
+      }
+      footer={footer}
+    >
+      {scan.careWarning && <CareBanner careWarning={scan.careWarning} />}
+      {scan.isLocked ? <LockedScanState /> : <UnlockedScan scan={scan} />}
+    </ScrollScreen>
+  );
+}
+
+function UnlockedScan({ scan }) {
+  const openPaywall = usePaywall();
+  const { analysis } = scan;
+  return (
+    <>
+      <ScanPhoto scan={scan} />
+      {analysis ? <AnalysisSummary analysis={analysis} /> : <UnanalyzedStatus scan={scan} />}
+      {analysis?.hasDetails && <AnalysisDetails analysis={analysis} />}
+      {analysis && !analysis.hasDetails && <LockedDetails onUnlock={openPaywall} />}
+      <ScanRecordCard scan={scan} />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { useSheet } from '../../contexts/SheetContext';
+import { useScanPhase } from '../../hooks/useScans';
+import { translate } from '../../i18n';
+import { joinSpoken } from '../../utils/labels';
+import { SPACING } from '../../utils/theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/Button';
+import { StatusChip } from '../common/Chip';
+import { Column, Row } from '../common/Flex';
+import { Thumbnail } from '../common/Photo';
+import { Touchable } from '../common/Touchable';
+import { CareWarningSheet } from './CareBanner';
+import { SeverityChip } from './SeverityChip';
+import { PHASE_APPEARANCE } from './phaseAppearance';
+
+function getStatusLabel(scan, phase) {
+  if (scan.isLocked) return translate('scan.unlock');
+  return translate(scan.analysis ? `severities.${scan.analysis.severity}` : `phases.${phase}.chip`);
+}
+
+function ScanStatus({ scan, phase }) {
+  const label = getStatusLabel(scan, phase);
+  if (scan.isLocked) {
+    return (
+      <AppText variant="calloutStrong" color="primary">
+        {label}
+      </AppText>
+    );
+  }
+  if (scan.analysis) return <SeverityChip severity={scan.analysis.severity} />;
+  return <StatusChip label={label} {...PHASE_APPEARANCE[phase]} />;
+}
+
+/** A scan in a list. A locked one opens the Paywall, and its warning stays readable. */
+export function ScanRow({ scan, title, subtitle, openPaywall, ...touchableProps }) {
+  const sheet = useSheet();
+  const phase = useScanPhase(scan);
+  const openScan = () => router.navigate(`/scan/${scan.id}`);
+  return (
+    <Row>
+      <Touchable
+        testID="scan-row"
+        aria-label={joinSpoken(title, subtitle, getStatusLabel(scan, phase))}
+        onPress={scan.isLocked ? () => openPaywall(openScan) : openScan}
+        style={[styles.row, scan.careWarning && styles.rowWithWarning]}
+        {...touchableProps}
+      >
+        <Thumbnail uri={scan.photoUri} />
+        <Row gap="xs" isWrapping style={styles.content}>
+          <Column style={styles.text}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption">{subtitle}</AppText>
+          </Column>
+          <ScanStatus scan={scan} phase={phase} />
+        </Row>
+      </Touchable>
+      {scan.careWarning && (
+        <IconButton
+          label={translate('care.showWarning')}
+          icon="alert-circle"
+          color="severe"
+          onPress={() => sheet.open(<CareWarningSheet careWarning={scan.careWarning} />)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  rowWithWarning: { paddingRight: 0 },
+  content: { flex: 1 },
+  // The status moves under the text when less than this width would remain for the text.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,51 @@
+import { useServices } from '../../contexts/ServicesContext';
+import { useSheet } from '../../contexts/SheetContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useGoBack } from '../../hooks/useGoBack';
+import { translate } from '../../i18n';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { MenuSheet } from '../sheets/MenuSheet';
+import { ReportSheet } from '../sheets/ReportSheet';
+import { MoveScanSheet } from './MoveScanSheet';
+import { NoteSheet } from './NoteSheet';
+
+/** Returns a function that opens the Result screen's menu. */
+export function useScanMenu(scan) {
+  const { scanEditor } = useServices();
+  const sheet = useSheet();
+  const toast = useToast();
+  const goBack = useGoBack();
+
+  async function deleteScan() {
+    await scanEditor.deleteScan(scan.id);
+    goBack();
+    toast.showSuccess(translate('scan.deleted'));
+  }
+
+  const items = [
+    !scan.isLocked && {
+      title: translate('note.edit'),
+      icon: 'create-outline',
+      onPress: () => sheet.open(<NoteSheet scan={scan} />),
+    },
+    {
+      title: translate('scan.move'),
+      icon: 'swap-horizontal-outline',
+      onPress: () => sheet.open(<MoveScanSheet scan={scan} />),
+    },
+    scan.analysis && {
+      title: translate('contentReport.action'),
+      icon: 'flag-outline',
+      onPress: () => sheet.open(<ReportSheet contentType="analysis" />),
+    },
+    {
+      title: translate('common.delete'),
+      icon: 'trash-outline',
+      tone: 'severe',
+      onPress: () =>
+        sheet.open(<ConfirmSheet catalogKey="scan.deleteConfirmation" onConfirm={deleteScan} />),
+    },
+  ];
+
+  return () => sheet.open(<MenuSheet title={translate('scan.menuTitle')} items={items} />);
+}
