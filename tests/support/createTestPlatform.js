@@ -57,12 +57,12 @@ function createIdGenerator() {
   };
 }
 
-/** A later call reopens the same file, which rolls back an open transaction, as a relaunch does. */
+/** A later call returns the same database and rolls back an open transaction, as a relaunch does. */
 function createConnectionOpener(databaseBytes) {
   let connection;
   return async () => {
-    if (connection) await connection.serializeAsync();
-    else connection = await openSqlJsConnection(databaseBytes);
+    connection ??= await openSqlJsConnection(databaseBytes);
+    if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
     return connection;
   };
 }

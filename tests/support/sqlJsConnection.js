@@ -42,7 +42,7 @@ export async function openSqlJsConnection(fileBytes) {
       }
     },
 
-    /** Returns the database file. This reopens the connection, which resets its pragmas. */
+    /** Returns the database file. It fails inside a write transaction. */
     serializeAsync: async () => database.export(),
   };
 }

@@ -1,6 +1,6 @@
 // For test files that select ./tests/support/timeZoneEnvironment.js as their environment.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Includes a 30-minute daylight-saving shift, a skipped midnight and both extreme offsets. */
 export const TIME_ZONES = [

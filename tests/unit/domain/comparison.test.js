@@ -1,5 +1,5 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { compareScans } from '../../../domain/comparison';
 import { TIME_ZONES, dateArbitrary, getLocalDayNumber, setTimeZone } from '../../support/timeZones';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isEmergencyMessage } from '../../../domain/emergency';
 import { EMERGENCY_MESSAGES, ORDINARY_MESSAGES } from '../../fixtures/chatMessages';
 

@@ -1,5 +1,5 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fitWithinEdge, getCenteredSquare, getTakenAt } from '../../../domain/photo';
 import { setTimeZone } from '../../support/timeZones';
 
