@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { logError } from '../utils/logError';
 
 const MIN_FREE_BYTES = 10 * 1024 * 1024;
 
@@ -17,7 +18,12 @@ export function createPhotoEncoder({ imageProcessor, fileSystem }) {
     /** @param {{maxEdge: number, quality: number, cropToSquare?: boolean}} format */
     async encodeFile(sourceUri, destinationUri, format) {
       const { uri } = await encodeJpeg(sourceUri, format);
-      await fileSystem.moveFile(uri, destinationUri);
+      try {
+        await fileSystem.moveFile(uri, destinationUri);
+      } catch (error) {
+        await fileSystem.deleteFile(uri).catch(logError);
+        throw error;
+      }
     },
 
     async encodeBase64(sourceUri, format) {

@@ -11,10 +11,12 @@ export function findNextQueuedScan(connection, now) {
   );
 }
 
-/** Returns when the earliest postponed scan may be sent, or null. */
-export async function findNextAttemptTime(connection) {
+/** Returns the earliest time after `now` at which a postponed scan may be sent, or null. */
+export async function findNextAttemptTime(connection, now) {
   const { nextAttemptAt } = await connection.getFirstAsync(
-    "SELECT min(next_attempt_at) AS nextAttemptAt FROM scans WHERE status = 'pending'",
+    `SELECT min(next_attempt_at) AS nextAttemptAt FROM scans
+     WHERE status = 'pending' AND next_attempt_at > ?`,
+    [now.toISOString()],
   );
   return nextAttemptAt;
 }

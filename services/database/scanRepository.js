@@ -27,6 +27,14 @@ export function insertAnalysis(connection, { id, scanId, createdAt, ...fields })
   );
 }
 
+/** Returns the `createdAt` of the latest analysis, or null. */
+export async function findLastAnalysisTime(connection) {
+  const { createdAt } = await connection.getFirstAsync(
+    'SELECT max(created_at) AS createdAt FROM analyses',
+  );
+  return createdAt;
+}
+
 export function updateScanState(connection, scanId, state) {
   const { status, attempts, failureReason = null, nextAttemptAt = null } = state;
   return connection.runAsync(

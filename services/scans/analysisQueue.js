@@ -2,15 +2,17 @@ import { createStore } from 'zustand/vanilla';
 import { AppError, getErrorCode } from '../../domain/AppError';
 import { UPLOAD_MAX_BYTES, UPLOAD_PHOTO_FORMAT } from '../../domain/photo';
 import { FAILURE_REASONS, getFailureOutcome } from '../../domain/scanStatus';
+import { getNextTimestamp } from '../../domain/timestamp';
 import { logError } from '../../utils/logError';
 import {
   clearBackoff,
   findNextAttemptTime,
   findNextQueuedScan,
   postponePendingScans,
+  resetInterruptedScans,
 } from '../database/queueRepository';
 import { findScan } from '../database/scanQueries';
-import { insertAnalysis, updateScanState } from '../database/scanRepository';
+import { findLastAnalysisTime, insertAnalysis, updateScanState } from '../database/scanRepository';
 import { incrementScansUsed, readAllowance } from '../database/usageRepository';
 
 /**
@@ -61,6 +63,7 @@ export function createAnalysisQueue(dependencies) {
       const fields = await apiClient.analyzePhoto(await encodeUpload(scan));
       return fields.notSkin ? { failure: { code: 'not_skin' } } : { fields };
     } catch (error) {
+      if (error.code === 'photo_undecodable') return { failure: { code: 'photo_missing' } };
       if (FAILURE_REASONS.includes(error.code)) return { failure: error };
       throw error;
     }
@@ -78,31 +81,39 @@ export function createAnalysisQueue(dependencies) {
       }
       return;
     }
-    const createdAt = now.toISOString();
+    const createdAt = getNextTimestamp(await findLastAnalysisTime(connection), now);
     await insertAnalysis(connection, { ...fields, id: createId(), scanId, createdAt });
     await updateScanState(connection, scanId, { status: 'done', attempts: scan.attempts });
     if (!entitlement.isSubscriber()) await incrementScansUsed(connection, now);
   }
 
   async function scheduleBackoff() {
-    const nextAttemptAt = await database.read(findNextAttemptTime);
-    const delayMs = Date.parse(nextAttemptAt) - clock.getNow().getTime();
-    // A scan that is already due is waiting for the network or the allowance, not for a timer.
-    if (delayMs > 0) backoffTimer = setTimeout(run, delayMs);
+    const now = clock.getNow();
+    const nextAttemptAt = await database.read((connection) => findNextAttemptTime(connection, now));
+    clearTimeout(backoffTimer);
+    if (nextAttemptAt) backoffTimer = setTimeout(run, Date.parse(nextAttemptAt) - now.getTime());
+  }
+
+  /** Resolves with whether there was a scan to send. */
+  async function sendNextScan() {
+    // In this order, a scan whose backoff ends between the two steps is found by one of them.
+    await scheduleBackoff();
+    const scan = await claimNextScan();
+    if (!scan) return false;
+    const outcome = await requestAnalysis(scan);
+    await database.write((connection) => recordOutcome(connection, scan.id, outcome));
+    return true;
   }
 
   async function sendQueuedScans() {
-    clearTimeout(backoffTimer);
     store.setState({ errorCode: null });
     try {
-      for (let scan = await claimNextScan(); scan; scan = await claimNextScan()) {
-        const outcome = await requestAnalysis(scan);
-        await database.write((connection) => recordOutcome(connection, scan.id, outcome));
-      }
-      await scheduleBackoff();
+      let hasSent = true;
+      while (hasSent) hasSent = await sendNextScan();
     } catch (error) {
       logError(error);
       store.setState({ errorCode: getErrorCode(error) });
+      await database.write(resetInterruptedScans).catch(logError);
     }
   }
 

@@ -64,7 +64,12 @@ export function createCaptureService(dependencies) {
       return bumpId;
     }
     const id = createId();
-    await insertBump(connection, { id, label: normalizeLabel(label), bodyArea, createdAt });
+    await insertBump(connection, {
+      id,
+      label: normalizeLabel(label),
+      bodyArea: bodyArea ?? 'other',
+      createdAt,
+    });
     return id;
   }
 
