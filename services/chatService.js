@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../domain/AppError';
 import { CONTEXT_MESSAGE_COUNT } from '../domain/chat';
+import { getNextTimestamp } from '../domain/timestamp';
 import * as chatRepository from './database/chatRepository';
 import { findScan } from './database/scanQueries';
 
@@ -11,8 +12,7 @@ export function createChatService({ database, apiClient, entitlement, clock, cre
   /** Inserts a message after the last one, even when the device clock has moved back. */
   async function appendMessage(connection, message) {
     const [last] = await chatRepository.listMessages(connection, { offset: 0, limit: 1 });
-    const time = Math.max(clock.getNow().getTime(), last ? Date.parse(last.createdAt) + 1 : 0);
-    const createdAt = new Date(time).toISOString();
+    const createdAt = getNextTimestamp(last?.createdAt, clock.getNow());
     await chatRepository.insertMessage(connection, { ...message, createdAt });
   }
 
@@ -41,20 +41,30 @@ export function createChatService({ database, apiClient, entitlement, clock, cre
     }
   }
 
+  /** Appends the user's message, and resolves with the body of its request. */
+  async function stageMessage(connection, message) {
+    await appendMessage(connection, { ...message, role: 'user', status: 'sending' });
+    return buildRequest(connection, message);
+  }
+
+  /** Resolves with null when the message was already retried or cleared. */
+  async function restageMessage(connection, message) {
+    const storedMessage = await chatRepository.findMessage(connection, message.id);
+    if (storedMessage?.status !== 'failed') return null;
+    await chatRepository.deleteMessage(connection, message.id);
+    return stageMessage(connection, message);
+  }
+
   /**
-   * Resolves with `{delivery}` once the message is stored. `delivery` resolves when the reply is
-   * stored, and rejects after the message was marked `failed`.
+   * Resolves with `{delivery}` once `stage` has stored the message. `delivery` resolves when the
+   * reply is stored, and rejects after the message was marked `failed`.
    */
-  async function submitMessage(message) {
+  async function submitMessage(message, stage) {
     if (!entitlement.isSubscriber()) {
       throw new AppError('subscription_required', 'Chat requires an active subscription');
     }
-    const request = await database.write(async (connection) => {
-      await chatRepository.deleteMessage(connection, message.id);
-      await appendMessage(connection, { ...message, role: 'user', status: 'sending' });
-      return buildRequest(connection, message);
-    });
-    return { delivery: deliverMessage(message, request) };
+    const request = await database.write((connection) => stage(connection, message));
+    return { delivery: request ? deliverMessage(message, request) : Promise.resolve() };
   }
 
   return {
@@ -63,11 +73,13 @@ export function createChatService({ database, apiClient, entitlement, clock, cre
     listMessages: (page) =>
       database.read((connection) => chatRepository.listMessages(connection, page)),
 
-    sendMessage: (text) =>
-      submitMessage({ id: createId(), text: text.trim(), scanId: store.getState().attachedScanId }),
+    sendMessage(text) {
+      const scanId = store.getState().attachedScanId;
+      return submitMessage({ id: createId(), text: text.trim(), scanId }, stageMessage);
+    },
 
     /** Moves a failed message to the end of the conversation and sends it again. */
-    retryMessage: ({ id, text, scanId }) => submitMessage({ id, text, scanId }),
+    retryMessage: ({ id, text, scanId }) => submitMessage({ id, text, scanId }, restageMessage),
 
     async clearConversation() {
       await database.write(chatRepository.deleteAllMessages);
