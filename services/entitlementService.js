@@ -9,9 +9,12 @@ export function createEntitlementService({ billing, appState, appLock, clock }) 
   const store = createStore(() => ({ isSubscriber: false }));
   let startedCheckCount = 0;
   let lastSuccessfulCheckNumber = 0;
+  /** The result of this run's last successful check, which a full disk keeps out of `appState`. */
+  let lastResult = null;
 
   function applyFallback() {
-    store.setState({ isSubscriber: isFallbackEntitled(appState.store.getState(), clock.getNow()) });
+    const lastKnownState = lastResult ?? appState.store.getState();
+    store.setState({ isSubscriber: isFallbackEntitled(lastKnownState, clock.getNow()) });
   }
 
   /** Asks the store, and resolves with the resulting `isSubscriber`. It never rejects. */
@@ -30,11 +33,10 @@ export function createEntitlementService({ billing, appState, appLock, clock }) 
       handleFailure();
     } else if (!isSuperseded()) {
       lastSuccessfulCheckNumber = checkNumber;
-      store.setState({ isSubscriber: entitlement.active });
       const entitlementCheckedAt = clock.getNow().toISOString();
-      await appState
-        .update({ isSubscriber: entitlement.active, entitlementCheckedAt })
-        .catch(logError);
+      lastResult = { isSubscriber: entitlement.active, entitlementCheckedAt };
+      store.setState({ isSubscriber: entitlement.active });
+      await appState.update(lastResult).catch(logError);
     }
     return store.getState().isSubscriber;
   }

@@ -47,16 +47,19 @@ export function createLauncher(dependencies) {
   function handleConnectivityChange(isOnline) {
     const hasReconnected = isOnline && !store.getState().isOnline;
     store.setState({ isOnline });
-    if (hasReconnected) analysisQueue.runWithoutBackoff();
+    if (!hasReconnected) return;
+    entitlement.check();
+    analysisQueue.runWithoutBackoff();
   }
 
   /** Rejects when the stored data cannot be opened, and may then be called again. */
   async function launch() {
-    await Promise.all([database.open(), appState.load(), fileSystem.excludeDocumentsFromBackup()]);
+    await Promise.all([database.open(), appState.load()]);
     entitlement.loadLastKnownState();
     await appLock.lockAtLaunch();
 
-    // Reading must stay possible when a repair fails, for example on a full disk.
+    // Reading must stay possible when these writes fail, for example on a full disk.
+    await fileSystem.excludeDocumentsFromBackup().catch(logError);
     await database.write(repairInterruptedWork).catch(logError);
     await capture.recoverPendingCapture().catch(logError);
     await temporaryFiles.deleteAll().catch(logError);
