@@ -42,6 +42,7 @@ export function createAppLockService({ authentication, screenPrivacy, appState, 
 
   async function disable() {
     await appState.update({ isAppLockEnabled: false });
+    backgroundTransition = null;
     store.setState({ isLocked: false, isCovered: false });
     await screenPrivacy.setEnabled(false);
   }

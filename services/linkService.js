@@ -4,6 +4,6 @@ export function createLinkService({ linking, billing, appLock }) {
     openSystemSettings: () => appLock.openExternalLink(() => linking.openSettings()),
     openSubscriptionPage: () =>
       appLock.openExternalLink(() => linking.openUrl(billing.getManagementUrl())),
-    openUrl: (url) => linking.openUrl(url),
+    openUrl: (url) => appLock.openExternalLink(() => linking.openUrl(url)),
   };
 }
