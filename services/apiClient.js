@@ -6,6 +6,8 @@ import { analysisSchema } from '../domain/analysisSchema';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
+// The server's limits are daily.
+const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
 const ERROR_CODES_BY_STATUS = {
   413: 'too_large',
   422: 'unreadable_result',
@@ -63,7 +65,8 @@ export function createApiClient({ httpClient, appState }) {
 
 /** The axios error is not kept as `cause`, because it holds the request body. */
 function translateError(path, { response, code, message }) {
-  if (!response) {
+  // A connection that breaks during the body can fail with a successful status.
+  if (!response || response.status < 300) {
     const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
     return new AppError(isTimeout ? 'timeout' : 'network', `POST ${path} failed: ${message}`);
   }
@@ -73,8 +76,12 @@ function translateError(path, { response, code, message }) {
     ERROR_CODES_BY_STATUS[status] ?? defaultCode,
     `POST ${path} returned status ${status}`,
   );
-  const retryAfterSeconds = Number(headers['retry-after']);
-  error.retryAfterMs =
-    (retryAfterSeconds > 0 ? retryAfterSeconds : DEFAULT_RETRY_AFTER_SECONDS) * 1000;
+  error.retryAfterMs = parseRetryAfter(headers['retry-after']) * 1000;
   return error;
+}
+
+/** Returns the delay in seconds. */
+function parseRetryAfter(header) {
+  const seconds = Number(header);
+  return seconds > 0 ? Math.min(seconds, MAX_RETRY_AFTER_SECONDS) : DEFAULT_RETRY_AFTER_SECONDS;
 }
