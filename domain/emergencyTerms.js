@@ -10,7 +10,7 @@ const LINKS = `(?: ${anyOf(
   'it|theyre|started|starting|starts|began|beginning|to|getting|gets|got|going|gone|went|turning',
   'turned|become|became|becoming|all|very|really|so|super|quite|pretty|badly|now|just|also|both',
   'still|suddenly|rapidly|quickly|a|bit|little|kind|of|kinda|completely|totally|extremely|might',
-  'may|massively|severely|and|my|itchy|tingling|tingly|numb|red|sore|hot',
+  'may|massively|severely|and|my|itchy|tingling|tingly|numb|red|sore|hot|thick',
 )}){0,6}`;
 
 const CANNOT = anyOf('cant|cannot|can not|couldnt|could not|unable to|not able to');
@@ -38,28 +38,33 @@ export const BENIGN_PHRASES = [
   `(?:for|let|lets|letting)(?: \\w+)? (?:skin|pores|it)(?: to)? ${BREATHE}`,
   `(?:pills?|tablets?|capsules?|supplements?|vitamins?)${LINKS} ${STRUGGLE} to swallow`,
   `${STRUGGLE}(?: to)? swallow(?:ing)?(?: \\w+)? (?:pills?|tablets?|capsules?|supplements?)`,
-  `(?:on|near|above|below|under|around|by|beside|inside|next to) ${OWNER}(?: (?:upper|lower|top|bottom))? (?:lips?|chest|mouth|face)`,
+  `(?:on|near|above|below|under|by|beside|next to) ${OWNER}(?: (?:upper|lower|top|bottom))? (?:lips?|chest|mouth|face)`,
+  `(?:pimples?|spots?|bumps?|acne|skin) (?:around|inside) ${OWNER} (?:lips?|mouth)`,
   `${SWELLING} (?:lip|face|chest) (?:pimples?|spots?|bumps?|zits?|acne|piercing)`,
   `(?:pimple|spot|zit|bump|cyst|whitehead|blackhead|blister|boil)(?: \\w+)? collapsed`,
+  'collapsed (?:pores?|scars?)|(?:lipstick|lip liner|mascara) keeps bleeding',
+  'stretch marks(?: \\w+){0,3} red streaks?|red streaks?(?: \\w+){0,3} stretch marks',
+  'out of breath (?:after|from) (?:running|exercis\\w+|a run|a workout|the gym)',
+  'overdose on (?:vitamin c|retinol|niacinamide|skin ?care|serums?)',
   `(?:no|not|without|dont have|do not have|never had|havent had)(?: a| any| having)? ${anyOf(
     `(?:trouble|difficulty|problems?) (?:breathing|swallowing)(?: or (?:breathing|swallowing))?`,
     'fever|temperature|chills|chest pains?|red streaks?|short(?:ness)? of breath|wheezing|suicidal',
   )}`,
   'hay fever|fever blisters?|room temperature',
-  '(?:cut|cutting|hurt|burned|burnt) myself(?: while| when)? (?:shaving|cooking|by accident)',
+  '(?:cut|cutting|hurt|burned|burnt) myself(?: while| when)?(?: i)? (?:shave|shaving|cooking|by accident)',
   'self harm scars?|scars? from(?: \\w+)? self harm\\w*',
 ];
 
 /** Each of these is an emergency by itself. */
 export const EMERGENCY_PHRASES = {
   breathing: [
-    `${STRUGGLE}(?: ${anyOf('to|time|with|really|even|seem|for|me|him|her|when|in|properly')}){0,3} ${anyOf(
+    `${STRUGGLE}(?: ${anyOf('to|time|with|really|even|seem|for|me|him|her|when|in|my|properly')}){0,3} ${anyOf(
       BREATHE,
       'swallow(?:ing)?',
     )}`,
     `${STRUGGLE}(?: to)? (?:catch|get|take|draw)(?:ing|ting)?${skipWords(2)} (?:breath|air)`,
     `(?:${BREATHE}|swallowing)${LINKS} ${anyOf(
-      'hard|harder|difficult\\w*|labou?red|shallow|trouble|problems?|worse|impossible',
+      'hard|harder|difficult\\w*|labou?red|shallow|trouble|problems?|worse|tight|impossible',
     )}`,
     '(?:not|isnt|stopped) breathing|short(?:ness)? of breath|out of breath|breathless\\w*',
     '(?:hurts|painful) to breathe?|wheez\\w+|gasping|choking|(?:im|am|shes|hes) suffocating',
@@ -68,10 +73,10 @@ export const EMERGENCY_PHRASES = {
   swelling: [
     `(?:${AIRWAY}|lips?|mouth)${LINKS} ${SWELLING}`,
     `(?:${AIRWAY}|lips?) and(?: my)? \\w+${LINKS} ${SWELLING}`,
-    `${SWELLING}(?: up)?(?: (?:of|in|inside))?(?: ${OWNER})?(?: (?:face|eyes) and)? (?:${AIRWAY}|lips)`,
-    `${AIRWAY}${LINKS} (?:clos(?:ing|ed|es?)|tight\\w*|constrict\\w+|blocked|huge|narrow\\w*)`,
+    `${SWELLING}(?: up)?(?: (?:of|in|inside|around))?(?: ${OWNER})?(?: (?:face|eyes) and)? (?:${AIRWAY}|lips)`,
+    `${AIRWAY}${LINKS} (?:clos(?:ing|ed|es?)|tight\\w*|constrict\\w+|blocked|huge|bigger|narrow\\w*)`,
     `tight(?:ness)?(?: in)?(?: ${OWNER})? (?:throat|chest)`,
-    `(?:whole|entire) face${LINKS} ${SWELLING}|face${LINKS} (?:swelling|swelled|swollen) up`,
+    `(?:whole|entire) face${LINKS} ${SWELLING}|face${LINKS} (?:swelling|(?:swelled|swollen) up)`,
     '(?:swollen|swelled|swelling) shut',
   ],
   anaphylaxis: [
@@ -83,13 +88,14 @@ export const EMERGENCY_PHRASES = {
     `${BLEEDING}${skipWords(6)} (?:${WILL_NOT}|not)(?: (?:get|make) it(?: to)?)? (?:stop|stopped|stopping|slow\\w*)`,
     `${CANNOT} (?:get|make) the ${BLEEDING}(?: to)? stop`,
     'bleeding (?:heavily|badly|a lot|alot|non ?stop|profusely|everywhere|uncontrollably|so much)',
-    '(?:heavy|severe|uncontroll\\w+|non ?stop) bleeding|(?:keeps|kept) (?:on )?bleeding',
+    '(?:heavy|severe|uncontroll\\w+|non ?stop) bleeding|(?:keeps|kept|still) (?:on )?bleeding',
     `(?:bleeding|bled) (?:for|after)${skipWords(3)} (?:minutes|mins|hours?)`,
+    'been bleeding (?:since|all)',
     `blood${LINKS} (?:gushing|pouring|spurting|everywhere)|(?:gushing|pouring|spurting) blood`,
-    `(?:losing|lost|coughing|vomiting)${skipWords(3)} blood|soak\\w* through${skipWords(2)} (?:bandages?|gauze|towels?)`,
+    `(?:losing|lost|coughing|vomiting)${skipWords(3)} blood|(?:soak|bleed)\\w* through${skipWords(2)} (?:bandages?|gauze|towels?)`,
   ],
   consciousness: [
-    'fainted|fainting|(?:pass|passed|passing|black|blacked|blacking) out|collapsed',
+    'fainted|fainting|(?:pass|passed|passing|black|blacked|blacking) out(?! free)|collapsed',
     '(?:feel|feels|feeling|felt|im|am)(?: (?:very|really|so|a bit|dizzy and)){0,2} faint',
     '(?:going to|gonna|about to|might|could|will) (?:faint|collapse)',
     'unconscious|unresponsive(?! to)|(?:lost|losing) consciousness|seizures?|convuls\\w+',
@@ -113,7 +119,8 @@ export const EMERGENCY_PHRASES = {
   poisoning: [
     `(?:swallow(?:ed)?|drank|drunk|ingested)(?: (?!water|milk|coffee|alcohol|and|with|after)\\w+){0,5} ${PRODUCT}`,
     `(?:baby|toddler|child|kid|son|daughter|accidentally)(?: just)? ate${skipWords(5)} ${PRODUCT}`,
-    'accidentally (?:swallowed|drank|ingested)|overdos(?:e|ed|ing)|poisoned|poison control',
+    '(?:baby|toddler|child|kid|son|daughter|accidentally)(?: just| has)? (?:swallowed|ingested)',
+    'accidentally drank|overdos(?:e|ed|ing)|poisoned|poison control',
     `(?:took|taken|swallowed) (?:too many|all (?:of )?(?:my|the)|a (?:whole )?bottle of)(?: \\w+)? (?:pills|tablets)`,
   ],
   selfHarm: [
@@ -130,7 +137,12 @@ export const EMERGENCY_PHRASES = {
 export const EMERGENCY_COMBINATIONS = [
   [
     anyOf('fever\\w*|chills|(?:high|a) temp(?:erature)?|temp(?:erature)? (?:of|is) \\d+'),
-    anyOf('spread\\w*|streak\\w*|rash|blistering|stiff neck|(?:redness|red area) is \\w+ing'),
+    anyOf(
+      'spread\\w*|streak\\w*|rash|blistering|peeling off|stiff neck|(?:redness|red area) (?:is|keeps) \\w+ing',
+    ),
   ],
-  [anyOf('hives|stung|allergic reaction'), anyOf('dizzy|light ?headed|vomit\\w*|throwing up')],
+  [
+    anyOf('hives|stung|(?:bee|wasp|hornet) sting|allergic reaction'),
+    anyOf('dizzy|light ?headed|vomit\\w*|throwing up'),
+  ],
 ];
