@@ -1,9 +1,8 @@
 import { DisclaimerPoints } from '../components/about/DisclaimerPoints';
-import { AppText } from '../components/common/AppText';
 import { BrandMark } from '../components/common/BrandMark';
 import { Button } from '../components/common/Button';
 import { PageTitle } from '../components/common/Titles';
-import { ScrollScreen } from '../components/layout/Screen';
+import { FooterCaption, ScrollScreen } from '../components/layout/Screen';
 import { useServices } from '../contexts/ServicesContext';
 import { useAction } from '../hooks/useAction';
 import { translate } from '../i18n';
@@ -16,15 +15,19 @@ export default function DisclaimerScreen() {
     playSuccessHaptic();
   });
 
+  // The consent is pinned with its button, so that it is visible on the smallest screen.
+  const footer = (
+    <>
+      <Button label={translate('disclaimer.accept')} onPress={accept} />
+      <FooterCaption>{translate('disclaimer.consent')}</FooterCaption>
+    </>
+  );
+
   return (
-    <ScrollScreen
-      gap="xl"
-      footer={<Button label={translate('disclaimer.accept')} onPress={accept} />}
-    >
+    <ScrollScreen gap="xl" footer={footer}>
       <BrandMark />
       <PageTitle eyebrow={translate('disclaimer.eyebrow')} title={translate('disclaimer.title')} />
       <DisclaimerPoints />
-      <AppText variant="caption">{translate('disclaimer.consent')}</AppText>
     </ScrollScreen>
   );
 }

@@ -1,17 +1,19 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { BrandMark } from '../components/common/BrandMark';
 import { Button, TextButton } from '../components/common/Button';
 import { FeatureList } from '../components/common/FeatureList';
-import { Column, Row } from '../components/common/Flex';
+import { Row } from '../components/common/Flex';
 import { PageTitle } from '../components/common/Titles';
-import { ScrollScreen } from '../components/layout/Screen';
+import { FooterCaption, ScrollScreen } from '../components/layout/Screen';
 import { PlanCard } from '../components/paywall/PlanCard';
 import { useEntitlement } from '../contexts/EntitlementContext';
 import { useOffering, usePurchase, useRestore } from '../hooks/useBilling';
 import { useGoBack } from '../hooks/useGoBack';
 import { translate } from '../i18n';
+import { SPACING } from '../utils/theme';
 
 const BENEFIT_ICONS = {
   scans: 'infinite-outline',
@@ -35,14 +37,17 @@ export default function PaywallScreen() {
   );
 
   const footer = (
-    <Column>
+    <>
+      {offering.data && (
+        <FooterCaption>{translate('paywall.priceSummary', { price: offering.data })}</FooterCaption>
+      )}
       <Button
         label={translate('paywall.subscribe')}
         isLoading={isPurchasing}
         disabled={isRestoring}
         onPress={purchase}
       />
-      <Row justify="space-around" isWrapping>
+      <Row justify="space-around" isWrapping style={styles.links}>
         <TextButton
           label={translate('paywall.restore')}
           disabled={isPurchasing || isRestoring}
@@ -59,7 +64,7 @@ export default function PaywallScreen() {
           onPress={() => router.navigate('/about/privacy')}
         />
       </Row>
-    </Column>
+    </>
   );
 
   return (
@@ -75,3 +80,5 @@ export default function PaywallScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ links: { marginVertical: -SPACING.sm } });

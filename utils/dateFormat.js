@@ -15,6 +15,11 @@ export function formatShortDate(date, now) {
   return isDistant ? formatFullDate(date) : format(date, 'd MMM');
 }
 
+/** The time for today, and else the short date. */
+export function formatDateOrTime(date, now) {
+  return differenceInCalendarDays(date, now) === 0 ? formatTime(date) : formatShortDate(date, now);
+}
+
 /** "Today", "Yesterday", "Tomorrow" or the short date. */
 export function formatRelativeDate(date, now) {
   const dayOffset = differenceInCalendarDays(date, now);

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { RecordFallbackScreen } from '../../components/common/QueryFallback';
 import { Header } from '../../components/layout/Header';
-import { ScrollScreen } from '../../components/layout/Screen';
+import { FooterCaption, ScrollScreen } from '../../components/layout/Screen';
 import { AnalysisDetails } from '../../components/scan/AnalysisDetails';
 import { AnalysisSummary } from '../../components/scan/AnalysisSummary';
 import { CareBanner } from '../../components/scan/CareBanner';
@@ -17,7 +16,6 @@ import { useServices } from '../../contexts/ServicesContext';
 import { usePaywall, useSubscriberGate } from '../../hooks/usePaywall';
 import { useScan } from '../../hooks/useScans';
 import { translate } from '../../i18n';
-import { LIMITED_FONT_SCALE } from '../../utils/typography';
 
 export default function ResultScreen() {
   const { id } = useLocalSearchParams();
@@ -49,9 +47,7 @@ function Result({ scan, onAskAssistant }) {
           onPress={onAskAssistant}
         />
       )}
-      <AppText variant="caption" isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-        {translate('result.disclaimer')}
-      </AppText>
+      <FooterCaption>{translate('result.disclaimer')}</FooterCaption>
     </>
   );
 
@@ -61,6 +57,7 @@ function Result({ scan, onAskAssistant }) {
         <Header title={translate(analysis ? 'result.title' : 'scan.title')} onOpenMenu={openMenu} />
       }
       footer={footer}
+      scrollResetKey={scan.warningSigns.join()}
     >
       {scan.careWarning && <CareBanner careWarning={scan.careWarning} />}
       {scan.isLocked ? <LockedScanState /> : <UnlockedScan scan={scan} />}

@@ -2,7 +2,7 @@ import { useSheet } from '../../contexts/SheetContext';
 import { useNow } from '../../hooks/useNow';
 import { useBump, useBumps } from '../../hooks/useScans';
 import { translate } from '../../i18n';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatDateOrTime } from '../../utils/dateFormat';
 import { getBumpName, joinCaption } from '../../utils/labels';
 import { BumpPickerSheet } from '../bump/BumpPickerSheet';
 import { ChipGroup, ChoiceChip } from '../common/Chip';
@@ -22,7 +22,7 @@ export function BumpSelector({ bumpId, onChange }) {
 
   // The date tells unnamed bumps of the same body area apart.
   const getChipLabel = (bump) =>
-    joinCaption(getBumpName(bump), !bump.label && formatShortDate(bump.firstScanAt, now));
+    joinCaption(getBumpName(bump), !bump.label && formatDateOrTime(bump.firstScanAt, now));
   const options = [
     { value: null, label: translate('bump.new') },
     ...chipBumps.map((bump) => ({ value: bump.id, label: getChipLabel(bump) })),

@@ -7,8 +7,8 @@ const VIEWFINDER_PATH =
   'M116 56V42a12 12 0 0 1 12-12h14M198 30h14a12 12 0 0 1 12 12v14' +
   'M224 112v14a12 12 0 0 1-12 12h-14M142 138h-14a12 12 0 0 1-12-12v-14';
 
-/** A bump centred in a viewfinder. `hasOverlay` adds the outline of an earlier photo. */
-export function FramingIllustration({ hasOverlay }) {
+/** A bump centred in a viewfinder. */
+export function FramingIllustration() {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -23,10 +23,13 @@ export function FramingIllustration({ hasOverlay }) {
           <Circle cx={50} cy={122} r={15} opacity={0.12} />
           <Circle cx={72} cy={52} r={5} opacity={0.22} />
         </G>
-        <G fill="none" stroke={colors.primary} strokeLinecap="round">
-          <Path d={VIEWFINDER_PATH} strokeWidth={3} />
-          {hasOverlay && <Circle cx={178} cy={78} r={32} strokeWidth={2} strokeDasharray="3 7" />}
-        </G>
+        <Path
+          d={VIEWFINDER_PATH}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
       </Svg>
     </View>
   );

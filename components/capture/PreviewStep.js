@@ -85,7 +85,9 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
       gap="lg"
       header={<Header title={translate('capture.title')} onClose={confirmClose} />}
       footer={footer}
+      scrollResetKey={details.warningSigns.join()}
     >
+      {careWarning && <CareBanner careWarning={careWarning} />}
       <Photo uri={draft.photoUri} label={translate('photo.label')} style={styles.photo}>
         <PhotoBadge label={formatRelativeDateTime(draft.takenAt, now)} />
       </Photo>
@@ -98,7 +100,6 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
       )}
       <BumpSelector bumpId={details.bumpId} onChange={(bumpId) => onChangeDetails({ bumpId })} />
       {!details.bumpId && <BumpFields details={details} onChange={onChangeDetails} />}
-      {careWarning && <CareBanner careWarning={careWarning} />}
       <ListCard>
         <WarningSignsRow
           warningSigns={details.warningSigns}

@@ -5,20 +5,14 @@ import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useBump } from '../../hooks/useScans';
 import { translate } from '../../i18n';
-import { getBumpName, getErrorMessage } from '../../utils/labels';
-import { AppText } from '../common/AppText';
+import { getErrorMessage } from '../../utils/labels';
 import { ButtonRow } from '../common/Button';
-import { Card } from '../common/Card';
-import { FeatureList } from '../common/FeatureList';
 import { Notice } from '../common/Notice';
 import { PermissionDeniedState } from '../common/PermissionDeniedState';
 import { DetailSkeleton } from '../common/Skeleton';
-import { PageTitle } from '../common/Titles';
 import { Header } from '../layout/Header';
 import { ScrollScreen } from '../layout/Screen';
-import { FramingIllustration } from './FramingIllustration';
-
-const TIP_ICONS = { light: 'sunny-outline', distance: 'scan-outline', focus: 'hand-left-outline' };
+import { FirstScanIntro, FollowUpIntro } from './CaptureIntro';
 
 /** The first step of Capture: "Camera" or "Library". */
 export function SourceStep({ bumpId }) {
@@ -86,30 +80,5 @@ export function SourceStep({ bumpId }) {
       )}
       {renderContent()}
     </ScrollScreen>
-  );
-}
-
-function FirstScanIntro() {
-  return (
-    <>
-      <FramingIllustration />
-      <PageTitle
-        eyebrow={translate('capture.tipsEyebrow')}
-        title={translate('capture.tipsTitle')}
-      />
-      <Card>
-        <FeatureList catalogKey="capture.tips" icons={TIP_ICONS} />
-      </Card>
-    </>
-  );
-}
-
-function FollowUpIntro({ bump }) {
-  return (
-    <>
-      <FramingIllustration hasOverlay />
-      <PageTitle eyebrow={translate('capture.followUpEyebrow')} title={getBumpName(bump)} />
-      <AppText>{translate('capture.followUpMessage')}</AppText>
-    </>
   );
 }

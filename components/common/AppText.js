@@ -2,6 +2,7 @@ import { Text } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { LIMITED_FONT_SCALE, TEXT_STYLES } from '../../utils/typography';
 
+const LARGE_VARIANTS = ['display', 'title'];
 const DEFAULT_COLORS = {
   body: 'textBody',
   callout: 'textMuted',
@@ -14,7 +15,7 @@ export function AppText({ variant = 'body', color, isCentered, style, ...props }
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' ? LIMITED_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : undefined}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'textPrimary'] },

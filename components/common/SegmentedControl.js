@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 /** A single choice among a few `options`, each `{value, label}`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  // Segments are equally wide, and wrap when a label needs more.
+  const minWidth = `${Math.floor(96 / options.length)}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -22,7 +24,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <AppText
               variant="calloutStrong"
@@ -41,14 +43,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const useStyles = createStylesHook((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: SPACING.xxs,
     borderRadius: RADII.button,
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '24%',
+
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.thumbnail,

@@ -55,6 +55,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   focused: { borderColor: colors.primary },

@@ -50,7 +50,8 @@ export function CompareSlider({ before, after }) {
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS makes a view adjustable only for this prop, and not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={translate('compare.sliderLabel')}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -31,32 +31,43 @@ export function TabBar({ state, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
-      {TABS.map((tab) => {
-        const isSelected = state.routes[state.index].name === tab.routeName;
-        const color = isSelected ? 'primary' : 'textMuted';
-        return (
-          <Touchable
-            key={tab.routeName}
-            role="tab"
-            aria-label={translate(tab.labelKey)}
-            aria-selected={isSelected}
-            onPress={() => selectTab(tab)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} color={color} />
-            <AppText variant="tab" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-              {translate(tab.labelKey)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <View style={[styles.bottomMask, { height: bottomInset + SIZES.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+        {TABS.map((tab) => {
+          const isSelected = state.routes[state.index].name === tab.routeName;
+          const color = isSelected ? 'primary' : 'textMuted';
+          return (
+            <Touchable
+              key={tab.routeName}
+              role="tab"
+              aria-label={translate(tab.labelKey)}
+              aria-selected={isSelected}
+              onPress={() => selectTab(tab)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} color={color} />
+              <AppText variant="tab" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+                {translate(tab.labelKey)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   bar: { ...getFloatingBarStyle(colors), height: SIZES.tabBar, paddingHorizontal: SPACING.xs },
+  // Scrolled content disappears behind the middle of the bar.
+  bottomMask: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   tab: {
     flex: 1,
     alignSelf: 'stretch',

@@ -15,7 +15,7 @@ export function ToastHost() {
   const styles = useStyles();
   const { toast } = useToastState();
   const { hide } = useToast();
-  const { headerTop } = useScreenInsets();
+  const { headerBottom } = useScreenInsets();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -30,7 +30,7 @@ export function ToastHost() {
       key={toast.message}
       entering={FadeInUp.duration(DURATIONS_MS.short)}
       role="alert"
-      style={[styles.toast, { top: headerTop }]}
+      style={[styles.toast, { top: headerBottom + SPACING.sm }]}
     >
       <Icon name={ICONS[toast.kind]} color="background" />
       <AppText variant="calloutStrong" color="background" style={styles.message}>

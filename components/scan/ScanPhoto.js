@@ -15,11 +15,15 @@ export function ScanPhoto({ scan }) {
       aria-label={joinSpoken(translate('photo.open'), caption)}
       onPress={() => router.navigate(`/photo/${scan.id}`)}
     >
-      <Photo uri={scan.photoUri} style={styles.photo}>
+      <Photo uri={scan.photoUri} style={[styles.photo, scan.careWarning && styles.belowBanner]}>
         <PhotoBadge label={caption} />
       </Photo>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '100%', aspectRatio: 16 / 10 } });
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 16 / 10 },
+  // Shorter, so that the result stays on the first screen.
+  belowBanner: { aspectRatio: 12 / 5 },
+});

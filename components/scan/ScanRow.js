@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSheet } from '../../contexts/SheetContext';
 import { useScanPhase } from '../../hooks/useScans';
 import { translate } from '../../i18n';
@@ -14,6 +14,9 @@ import { Touchable } from '../common/Touchable';
 import { CareWarningSheet } from './CareBanner';
 import { SeverityChip } from './SeverityChip';
 import { PHASE_APPEARANCE } from './phaseAppearance';
+
+/** Below this window width, in text-scaled points, every row shows its status under the text. */
+const MIN_INLINE_STATUS_WIDTH = 350;
 
 function getStatusLabel(scan, phase) {
   if (scan.isLocked) return translate('scan.unlock');
@@ -37,6 +40,8 @@ function ScanStatus({ scan, phase }) {
 export function ScanRow({ scan, title, subtitle, openPaywall, ...touchableProps }) {
   const sheet = useSheet();
   const phase = useScanPhase(scan);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_INLINE_STATUS_WIDTH;
   const openScan = () => router.navigate(`/scan/${scan.id}`);
   return (
     <Row>
@@ -49,7 +54,7 @@ export function ScanRow({ scan, title, subtitle, openPaywall, ...touchableProps 
       >
         <Thumbnail uri={scan.photoUri} />
         <Row gap="xs" isWrapping style={styles.content}>
-          <Column style={styles.text}>
+          <Column style={[styles.text, isNarrow && styles.fullWidthText]}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   // The status moves under the text when less than this width would remain for the text.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  fullWidthText: { flexBasis: '100%' },
 });

@@ -21,6 +21,7 @@ const PHONE_STYLES = `
     div[style*="safe-area-inset-top"] { padding: 59px 0 34px !important; }
   }
   #root { max-width: 430px; margin: 0 auto; }
+  div:has(> input[role=switch]) > div:nth-child(2) { background: white !important; }
   textarea { field-sizing: content; }
 `;
 
