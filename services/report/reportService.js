@@ -13,8 +13,13 @@ export function createReportService(dependencies) {
   // iOS cannot load local files while printing, so photos are embedded.
   async function embedPhoto(scan) {
     if (!scan.photoUri || !(await fileSystem.hasFile(scan.photoUri))) return scan;
-    const photoBase64 = await photoEncoder.encodeBase64(scan.photoUri, REPORT_PHOTO_FORMAT);
-    return { ...scan, photoBase64 };
+    try {
+      const photoBase64 = await photoEncoder.encodeBase64(scan.photoUri, REPORT_PHOTO_FORMAT);
+      return { ...scan, photoBase64 };
+    } catch (error) {
+      if (error.code === 'photo_undecodable') return scan;
+      throw error;
+    }
   }
 
   async function createHtml(bumpId) {

@@ -15,6 +15,9 @@ import { findScan } from '../database/scanQueries';
 import { findLastAnalysisTime, insertAnalysis, updateScanState } from '../database/scanRepository';
 import { incrementScansUsed, readAllowance } from '../database/usageRepository';
 
+// A longer delay, possible after the clock was set back, overflows and fires at once.
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
 /**
  * Sends pending scans to the server, one at a time and newest first.
  *
@@ -91,7 +94,9 @@ export function createAnalysisQueue(dependencies) {
     const now = clock.getNow();
     const nextAttemptAt = await database.read((connection) => findNextAttemptTime(connection, now));
     clearTimeout(backoffTimer);
-    if (nextAttemptAt) backoffTimer = setTimeout(run, Date.parse(nextAttemptAt) - now.getTime());
+    if (!nextAttemptAt) return;
+    const delayMs = Date.parse(nextAttemptAt) - now.getTime();
+    backoffTimer = setTimeout(run, Math.min(delayMs, MAX_TIMER_DELAY_MS));
   }
 
   /** Resolves with whether there was a scan to send. */
