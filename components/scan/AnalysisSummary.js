@@ -1,4 +1,6 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translate } from '../../i18n';
+import { joinSpoken } from '../../utils/labels';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Flex';
 import { Notice } from '../common/Notice';
@@ -6,6 +8,13 @@ import { PageTitle } from '../common/Titles';
 import { SeverityChip } from './SeverityChip';
 
 export function AnalysisSummary({ analysis }) {
+  useAnnouncement(
+    joinSpoken(
+      translate('result.mostLikely'),
+      analysis.bumpType,
+      translate(`severities.${analysis.severity}`),
+    ),
+  );
   return (
     <Column gap="md">
       <Column gap="sm">

@@ -7,12 +7,12 @@ import { Photo } from '../common/Photo';
 
 const SWEEP_ANIMATION = {
   animationName: {
-    from: { transform: [{ translateY: '-100%' }] },
-    to: { transform: [{ translateY: '100%' }] },
+    from: { transform: [{ translateY: '-64%' }] },
+    to: { transform: [{ translateY: '75%' }] },
   },
   animationDuration: '2s',
   animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-in-out',
+  animationTimingFunction: 'linear',
 };
 
 /** The photo under a looping light sweep. */
