@@ -7,12 +7,12 @@ import { imageProcessor } from '../../services/platform/imageProcessor';
 import { lifecycle } from '../../services/platform/lifecycle';
 import { mediaPicker } from '../../services/platform/mediaPicker';
 import { openConnection } from '../../services/platform/openConnection';
-import { viewCapture } from '../../services/platform/viewCapture';
 import { createFakeAuthentication, createFakeScreenPrivacy } from '../fakes/fakeDeviceSecurity';
 import { createFakeLinking } from '../fakes/fakeLinking';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserPrinter, createBrowserSharing } from './browserSharing';
+import { browserViewCapture } from './browserViewCapture';
 
 // react-native-safe-area-context measures this element to find the insets.
 const PHONE_STYLES = `
@@ -46,6 +46,6 @@ export async function createBrowserPlatform({ apiUrl }) {
     printer: createBrowserPrinter(),
     screenPrivacy: createFakeScreenPrivacy(),
     sharing: createBrowserSharing(fileSystem),
-    viewCapture,
+    viewCapture: browserViewCapture,
   };
 }
