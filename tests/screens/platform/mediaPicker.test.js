@@ -1,0 +1,60 @@
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { mediaPicker } from '../../../services/platform/mediaPicker';
+
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
+
+const PHOTO = { uri: 'file:///cache/photo.heic', exif: { Orientation: 6 } };
+const PICKED_RESULT = { canceled: false, assets: [{ ...PHOTO, width: 4032, height: 3024 }] };
+const CANCELLED_RESULT = { canceled: true, assets: null };
+
+test.each([true, false])('the camera permission is %s as the system answers', async (granted) => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+
+  expect(await mediaPicker.requestPermission('camera')).toBe(granted);
+});
+
+test('only iOS has a library permission that can be denied', async () => {
+  const isIos = Platform.OS === 'ios';
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await mediaPicker.requestPermission('library')).toBe(!isIos);
+  expect(ImagePicker.requestMediaLibraryPermissionsAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
+});
+
+test.each([
+  ['camera', ImagePicker.launchCameraAsync],
+  ['library', ImagePicker.launchImageLibraryAsync],
+])('the source %s returns the original image', async (source, launchPicker) => {
+  launchPicker.mockResolvedValue(PICKED_RESULT);
+
+  expect(await mediaPicker.pickPhoto(source)).toEqual(PHOTO);
+  expect(launchPicker).toHaveBeenCalledWith({
+    mediaTypes: ['images'],
+    quality: 1,
+    exif: true,
+  });
+});
+
+test('a cancelled picker returns null', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+
+  expect(await mediaPicker.pickPhoto('library')).toBeNull();
+});
+
+test.each([
+  ['a photo', PICKED_RESULT, PHOTO],
+  ['a cancellation', CANCELLED_RESULT, null],
+  ['an error', { code: 'ERR_FAILED_TO_READ_FILE', message: 'Unreadable' }, null],
+  ['nothing', null, null],
+])('a pending result that holds %s is mapped', async (_, result, expectedPhoto) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+  expect(await mediaPicker.getPendingPhoto()).toEqual(expectedPhoto);
+});
