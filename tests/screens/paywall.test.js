@@ -1,0 +1,216 @@
+import { screen } from 'expo-router/testing-library';
+import { renderApp } from '../support/renderApp';
+import { advanceTime, press, pressTwice, setBillingState } from '../support/screenActions';
+import { getButton, listAnnouncements } from '../support/screenQueries';
+
+const STORE_DELAY_MS = 5000;
+const HOUR_MS = 60 * 60 * 1000;
+
+function renderWithBilling(billingState, options) {
+  return renderApp({ beforeLaunch: ({ billing }) => billing.setState(billingState), ...options });
+}
+
+const renderPaywall = (billingState) => renderWithBilling(billingState, { url: '/paywall' });
+
+function expectToast(message) {
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(listAnnouncements()).toContain(message);
+}
+
+describe('the price', () => {
+  test('comes from the store, beside the renewal terms', async () => {
+    await renderPaywall();
+
+    expect(screen.getByText('$4.99 / week')).toBeOnTheScreen();
+    expect(screen.getByText(/unless you cancel at least 24 hours before/)).toBeOnTheScreen();
+  });
+
+  test('has a placeholder until a slow store answers', async () => {
+    const app = await renderPaywall({ delayMs: STORE_DELAY_MS });
+    expect(screen.getByRole('progressbar', { name: 'Loading the price' })).toBeOnTheScreen();
+
+    await advanceTime(app, STORE_DELAY_MS);
+
+    expect(screen.getByText('$4.99 / week')).toBeOnTheScreen();
+  });
+
+  test('can be loaded again after a failure', async () => {
+    const app = await renderPaywall({ failureCode: 'network' });
+    expect(screen.getByText("Couldn't load the price")).toBeOnTheScreen();
+    await setBillingState(app, { failureCode: null });
+
+    await press('Try again');
+
+    expect(screen.getByText('$4.99 / week')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['Terms', '/about/terms'],
+  ['Privacy', '/about/privacy'],
+])('"%s" opens %s', async (buttonName, expectedPathname) => {
+  await renderPaywall();
+
+  await press(buttonName);
+
+  expect(screen).toHavePathname(expectedPathname);
+});
+
+describe('"Subscribe"', () => {
+  test('closes the Paywall and removes the counter from Home', async () => {
+    await renderApp();
+    await press('Go unlimited');
+
+    await press('Subscribe');
+
+    expectToast('Welcome to Dapple Plus');
+    expect(screen).toHavePathname('/');
+    expect(screen.queryByText(/left this week/)).toBeNull();
+  });
+
+  test('starts one purchase for a double tap', async () => {
+    const { billing } = await renderPaywall({ delayMs: STORE_DELAY_MS });
+    jest.spyOn(billing, 'purchase');
+
+    await pressTwice('Subscribe');
+
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test('is busy, and disables "Restore", until the store answers', async () => {
+    await renderPaywall({ delayMs: STORE_DELAY_MS });
+
+    await press('Subscribe');
+
+    expect(getButton('Subscribe')).toBeBusy();
+    expect(getButton('Restore')).toBeDisabled();
+  });
+
+  test('unlocks nothing while the purchase is pending', async () => {
+    await renderPaywall({ purchaseResult: 'pending' });
+
+    await press('Subscribe');
+
+    expectToast('Your purchase is pending. Dapple Plus unlocks once the store confirms it.');
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  test('closes the Paywall when a pending purchase is approved', async () => {
+    const app = await renderPaywall({ purchaseResult: 'pending' });
+    await press('Subscribe');
+
+    await setBillingState(app, { subscription: 'active' });
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('"Restore"', () => {
+  test('returns an earlier subscription', async () => {
+    await renderPaywall({ subscription: 'restorable' });
+
+    await press('Restore');
+
+    expectToast('Your subscription is restored');
+    expect(screen).toHavePathname('/');
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await renderPaywall();
+
+    await press('Restore');
+
+    expectToast("There's no active subscription to restore.");
+  });
+});
+
+describe.each(['Subscribe', 'Restore'])('a failure of "%s"', (buttonName) => {
+  test.each([
+    ['cancelled', "Cancelled. You weren't charged."],
+    ['unavailable', "The store isn't available right now. Try again later."],
+    ['network', "Couldn't reach the store. Check your connection."],
+  ])('with the code %s is a toast', async (failureCode, expectedMessage) => {
+    await renderPaywall({ failureCode });
+
+    await press(buttonName);
+
+    expectToast(expectedMessage);
+    expect(screen).toHavePathname('/paywall');
+  });
+});
+
+test('a toast disappears by itself', async () => {
+  const app = await renderPaywall();
+  await press('Restore');
+
+  await advanceTime(app, 10_000);
+
+  expect(screen.queryByText("There's no active subscription to restore.")).toBeNull();
+});
+
+describe('the action that opened the Paywall', () => {
+  test('continues after subscribing', async () => {
+    await renderApp();
+    await press('Chat', 'tab');
+
+    await press('Subscribe');
+
+    expect(screen).toHavePathname('/chat');
+  });
+
+  test('continues after a detour to the terms', async () => {
+    await renderApp();
+    await press('Chat', 'tab');
+    await press('Terms');
+    await press('Back');
+
+    await press('Subscribe');
+
+    expect(screen).toHavePathname('/chat');
+  });
+
+  test('is dropped by "Close"', async () => {
+    await renderApp();
+    await press('Chat', 'tab');
+    await press('Close');
+
+    await press('Go unlimited');
+    await press('Subscribe');
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('at launch', () => {
+  test('a subscriber never gets the free view from a slow store', async () => {
+    const subscriberStates = [];
+    const app = await renderApp({
+      isSubscriber: true,
+      beforeLaunch({ billing, entitlement }) {
+        billing.setState({ delayMs: STORE_DELAY_MS });
+        entitlement.store.subscribe(({ isSubscriber }) => subscriberStates.push(isSubscriber));
+      },
+    });
+    expect(screen.getByText('How is your skin today?')).toBeOnTheScreen();
+    expect(screen.queryByText(/left this week/)).toBeNull();
+
+    await advanceTime(app, STORE_DELAY_MS);
+
+    expect(subscriberStates).not.toContain(false);
+  });
+
+  test.each([
+    [71, 'Dapple Plus'],
+    [73, 'Free plan'],
+  ])('an unreachable store, %i hours after the last check, gives "%s"', async (hours, planName) => {
+    const now = new Date(2026, 5, 10, 12);
+    const entitlementCheckedAt = new Date(now - hours * HOUR_MS).toISOString();
+
+    await renderWithBilling(
+      { failureCode: 'network' },
+      { url: '/settings', now, isSubscriber: true, appState: { entitlementCheckedAt } },
+    );
+
+    expect(screen.getByText(planName)).toBeOnTheScreen();
+  });
+});
