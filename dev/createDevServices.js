@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createServices } from '../services/createServices';
 import { devSettings } from './devSettings';
@@ -8,11 +7,12 @@ import { seedHistory } from './sampleData/seedHistory';
 
 const SERVER_PORT = 3000;
 
-/** The dev server runs on the machine that serves the bundle, so a phone reaches it too. */
+/**
+ * The dev server runs on the machine that serves the bundle. On a phone, @expo/metro-runtime sets
+ * `location` to that machine's address.
+ */
 function getApiUrl() {
-  const host =
-    Platform.OS === 'web' ? location.hostname : Constants.expoConfig.hostUri.split(':')[0];
-  return devSettings.getState().apiUrl ?? `http://${host}:${SERVER_PORT}`;
+  return devSettings.getState().apiUrl ?? `http://${location.hostname}:${SERVER_PORT}`;
 }
 
 /** Only one platform is loaded, because some native libraries fail on import in a browser. */

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { useIsCovered } from '../contexts/CoveredContext';
+import { announce } from '../utils/announce';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+/** Has the screen reader speak `message` when it appears or changes, unless the app is locked. */
 export function useAnnouncement(message) {
+  const isCovered = useIsCovered();
   useEffect(() => {
-    if (!message) return;
-    // On iOS an announcement would otherwise cut off the one before it, such as a warning.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-    else AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && !isCovered) announce(message);
+  }, [message, isCovered]);
 }

@@ -1,6 +1,8 @@
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
+import { isEmergencyMessage } from '../domain/emergency';
 import { translate } from '../i18n';
+import { announce } from '../utils/announce';
 import { getErrorMessage } from '../utils/labels';
 import { useAction } from './useAction';
 import { useLocalListQuery } from './useLocalQuery';
@@ -17,6 +19,8 @@ export function useConversation() {
   }
 
   const [sendMessage] = useAction(async (text, onStored) => {
+    // Spoken here and not by the notice, which also appears under earlier messages.
+    if (isEmergencyMessage(text)) announce(translate('chat.emergency.title'));
     const { delivery } = await chat.sendMessage(text);
     delivery.catch(showDeliveryError);
     onStored?.();

@@ -7,6 +7,7 @@ import { QueryFallback, RecordFallbackScreen } from '../../components/common/Que
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScanListRow } from '../../components/scan/ScanListRow';
+import { useLeaveOnDeletion } from '../../hooks/useLeaveOnDeletion';
 import { useNow } from '../../hooks/useNow';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useBumpOverview, useBumpScans } from '../../hooks/useScans';
@@ -20,6 +21,8 @@ export default function BumpScreen() {
   const overviewQuery = useBumpOverview(id);
   const scansQuery = useBumpScans(id);
   const openPaywall = usePaywall();
+  const isDeleted = useLeaveOnDeletion(overviewQuery.data);
+  if (isDeleted) return <Screen />;
   if (!overviewQuery.data)
     return <RecordFallbackScreen title={translate('bump.title')} query={overviewQuery} />;
   return (

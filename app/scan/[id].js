@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '../../components/common/Button';
 import { RecordFallbackScreen } from '../../components/common/QueryFallback';
 import { Header } from '../../components/layout/Header';
-import { FooterCaption, ScrollScreen } from '../../components/layout/Screen';
+import { FooterCaption, Screen, ScrollScreen } from '../../components/layout/Screen';
 import { AnalysisDetails } from '../../components/scan/AnalysisDetails';
 import { AnalysisSummary } from '../../components/scan/AnalysisSummary';
 import { CareBanner } from '../../components/scan/CareBanner';
@@ -13,6 +13,7 @@ import { ScanRecordCard } from '../../components/scan/ScanRecordCard';
 import { UnanalyzedStatus } from '../../components/scan/UnanalyzedStatus';
 import { useScanMenu } from '../../components/scan/useScanMenu';
 import { useServices } from '../../contexts/ServicesContext';
+import { useLeaveOnDeletion } from '../../hooks/useLeaveOnDeletion';
 import { usePaywall, useSubscriberGate } from '../../hooks/usePaywall';
 import { useScan } from '../../hooks/useScans';
 import { translate } from '../../i18n';
@@ -21,6 +22,7 @@ export default function ResultScreen() {
   const { id } = useLocalSearchParams();
   const { chat } = useServices();
   const query = useScan(id);
+  const isDeleted = useLeaveOnDeletion(query.data);
   // This hook lives here because subscribing reloads the scan, which unmounts `Result`.
   const runAsSubscriber = useSubscriberGate();
 
@@ -29,6 +31,7 @@ export default function ResultScreen() {
     router.dismissTo('/chat');
   }
 
+  if (isDeleted) return <Screen />;
   if (!query.data) return <RecordFallbackScreen title={translate('result.title')} query={query} />;
   return <Result scan={query.data} onAskAssistant={() => runAsSubscriber(openChat)} />;
 }

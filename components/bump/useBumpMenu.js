@@ -3,7 +3,6 @@ import { useSheet } from '../../contexts/SheetContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAction } from '../../hooks/useAction';
 import { translate } from '../../i18n';
-import { router } from 'expo-router';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { getBumpName } from '../../utils/labels';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
@@ -24,8 +23,6 @@ export function useBumpMenu(bump) {
 
   async function deleteBump() {
     await scanEditor.deleteBump(bump.id);
-    // The screen below this one can be a scan of the deleted bump.
-    router.dismissTo('/history');
     toast.showSuccess(translate('bump.deleted'));
   }
 

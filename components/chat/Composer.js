@@ -26,7 +26,7 @@ export function Composer({ attachedScan, isAwaitingReply, onSend }) {
   return (
     <Column gap="sm" style={styles.composer}>
       {/* A message that cannot be sent yet must not delay the notice. */}
-      {isAwaitingReply && isEmergencyMessage(text) && <EmergencyNotice />}
+      {isAwaitingReply && isEmergencyMessage(text) && <EmergencyNotice role="alert" />}
       {attachedScan && <AttachedScan scan={attachedScan} />}
       <Row gap="sm" align="flex-end">
         <IconButton

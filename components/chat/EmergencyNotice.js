@@ -1,17 +1,15 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translate } from '../../i18n';
 import { Notice } from '../common/Notice';
 
-export function EmergencyNotice() {
-  const title = translate('chat.emergency.title');
-  useAnnouncement(title);
+export function EmergencyNotice(props) {
   return (
     <Notice
       tone="severe"
       icon="warning"
       isFilled
-      title={title}
+      title={translate('chat.emergency.title')}
       messages={[translate('chat.emergency.message')]}
+      {...props}
     />
   );
 }

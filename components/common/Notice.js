@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToneColors } from '../../hooks/useTheme';
+import { joinSpoken } from '../../utils/labels';
 import { RADII, SPACING, TONES } from '../../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column } from './Flex';
 
-/** A tinted message. The `severe` tone has an outline, and `isFilled` is the strongest form. */
-export function Notice({ tone = 'info', icon, title, messages, isFilled, children, ...props }) {
+/**
+ * A tinted message. The `severe` tone has an outline, and `isFilled` is the strongest form. With
+ * role="alert", a screen reader speaks it when it appears.
+ */
+export function Notice({ tone = 'info', icon, title, messages, isFilled, ...props }) {
+  useAnnouncement(props.role === 'alert' && joinSpoken(title, ...messages));
   const { foreground, tint } = useToneColors(tone);
   const titleColor = isFilled ? 'onPrimary' : TONES[tone].foreground;
   const colorStyle = {
@@ -25,7 +31,6 @@ export function Notice({ tone = 'info', icon, title, messages, isFilled, childre
             {message}
           </AppText>
         ))}
-        {children}
       </Column>
     </View>
   );

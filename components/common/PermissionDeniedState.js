@@ -1,5 +1,6 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { translate } from '../../i18n';
 import { StateView } from './StateView';
 
@@ -10,17 +11,17 @@ const ICONS = {
 };
 
 /** @param {{permission: 'camera' | 'library' | 'notifications'}} props */
-export function PermissionDeniedState({ permission, children }) {
+export function PermissionDeniedState({ permission }) {
   const { links } = useServices();
   const [openSettings] = useAction(links.openSystemSettings);
+  const title = translate(`permissions.${permission}.title`);
+  useAnnouncement(title);
   return (
     <StateView
       icon={ICONS[permission]}
-      title={translate(`permissions.${permission}.title`)}
+      title={title}
       message={translate(`permissions.${permission}.message`)}
       action={{ label: translate('permissions.openSettings'), onPress: openSettings }}
-    >
-      {children}
-    </StateView>
+    />
   );
 }

@@ -28,7 +28,7 @@ export function DotIllustration({ icon, tone = 'primary' }) {
 }
 
 /** An empty, denied or error state. `action` holds the props of its Button. */
-export function StateView({ icon, tone, title, message, action, children }) {
+export function StateView({ icon, tone, title, message, action }) {
   return (
     <Column gap="lg" style={styles.container}>
       <DotIllustration icon={icon} tone={tone} />
@@ -41,7 +41,6 @@ export function StateView({ icon, tone, title, message, action, children }) {
         </AppText>
       </Column>
       {action && <Button style={styles.action} {...action} />}
-      {children}
     </Column>
   );
 }

@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/ServicesContext';
 import { FREE_SCANS_PER_WEEK } from '../../domain/allowance';
 import { useAllowance } from '../../hooks/useScans';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -12,6 +14,9 @@ import { Column, Row } from '../common/Flex';
 export function AllowanceCard({ onUpgrade }) {
   const styles = useStyles();
   const { data: allowance } = useAllowance();
+  const { appState } = useServices();
+  // The last successful check found a subscription, but it is over 72 hours old.
+  const isUnverified = useStore(appState.store, (state) => state.isSubscriber);
   if (!allowance) return null;
   const count = allowance.remainingScanCount;
   return (
@@ -24,7 +29,9 @@ export function AllowanceCard({ onUpgrade }) {
       <Row isWrapping style={styles.content}>
         <Column style={styles.text}>
           <AppText variant="calloutStrong">{translate('home.scansLeft', { count })}</AppText>
-          <AppText variant="caption">{translate('home.allowanceReset')}</AppText>
+          <AppText variant="caption">
+            {translate(isUnverified ? 'home.unverifiedSubscription' : 'home.allowanceReset')}
+          </AppText>
         </Column>
         <TextButton label={translate('home.goUnlimited')} onPress={onUpgrade} />
       </Row>

@@ -6,6 +6,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { SIZES, SPACING } from '../../utils/theme';
 import { LIMITED_FONT_SCALE } from '../../utils/typography';
 import { AppText } from '../common/AppText';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 
 /** The page, with an optional floating `header` and a `footer` pinned above the safe area. */
 export function Screen({ header, footer, children }) {
@@ -19,6 +20,7 @@ export function Screen({ header, footer, children }) {
       {children}
       <View style={[styles.topMask, { height: maskHeight }]} />
       {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+      <DoubleTapGuard />
     </View>
   );
 }

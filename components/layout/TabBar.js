@@ -7,6 +7,7 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { SIZES, SPACING } from '../../utils/theme';
 import { LIMITED_FONT_SCALE } from '../../utils/typography';
 import { AppText } from '../common/AppText';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { getFloatingBarStyle } from './floatingBarStyle';
@@ -53,6 +54,7 @@ export function TabBar({ state, navigation }) {
             </Touchable>
           );
         })}
+        <DoubleTapGuard />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { CoveredContext } from '../../contexts/CoveredContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -25,7 +26,7 @@ export function AppLockGate({ children }) {
         collapsable={false}
         style={isHidden && styles.hidden}
       >
-        {children}
+        <CoveredContext value={isHidden}>{children}</CoveredContext>
       </Column>
       {isHidden && (
         <View style={StyleSheet.absoluteFill}>{isLocked ? <LockScreen /> : <Cover />}</View>

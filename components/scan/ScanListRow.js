@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../contexts/SheetContext';
@@ -16,6 +16,7 @@ export function ScanListRow({ isFirst, isLast, ...rowProps }) {
   const { scanEditor } = useServices();
   const sheet = useSheet();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function confirmDeletion() {
     swipeableRef.current?.close();
@@ -36,6 +37,8 @@ export function ScanListRow({ isFirst, isLast, ...rowProps }) {
         overshootRight={false}
         renderRightActions={renderDeleteAction}
         onSwipeableWillOpen={confirmDeletion}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         childrenContainerStyle={styles.surface}
       >
         <ScanRow
@@ -43,6 +46,8 @@ export function ScanListRow({ isFirst, isLast, ...rowProps }) {
           accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
           onAccessibilityAction={confirmDeletion}
         />
+        {/* The end of a swipe must not press the row. */}
+        {isSwiping && <View style={StyleSheet.absoluteFill} />}
       </Swipeable>
       {!isLast && <View style={styles.separator} />}
     </View>

@@ -1,7 +1,6 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../contexts/SheetContext';
 import { useToast } from '../../contexts/ToastContext';
-import { useGoBack } from '../../hooks/useGoBack';
 import { translate } from '../../i18n';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { MenuSheet } from '../sheets/MenuSheet';
@@ -14,11 +13,9 @@ export function useScanMenu(scan) {
   const { scanEditor } = useServices();
   const sheet = useSheet();
   const toast = useToast();
-  const goBack = useGoBack();
 
   async function deleteScan() {
     await scanEditor.deleteScan(scan.id);
-    goBack();
     toast.showSuccess(translate('scan.deleted'));
   }
 

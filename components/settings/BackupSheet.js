@@ -49,7 +49,8 @@ export function ImportSheet() {
     }
     const scans = translate('counts.scans', { count: counts.scanCount });
     const messages = translate('counts.messages', { count: counts.messageCount });
-    toast.showSuccess(translate('backup.import.done', { scans, messages }));
+    const key = counts.messageCount > 0 ? 'backup.import.done' : 'backup.import.doneWithoutChat';
+    toast.showSuccess(translate(key, { scans, messages }));
   }
   return <TransferSheet catalogKey="backup.import" transfer={importBackup} />;
 }

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -11,6 +10,7 @@ import { translate } from '../../i18n';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Column, Row } from '../common/Flex';
 
 /**
@@ -29,13 +29,6 @@ export function Sheet({ title, message, isDismissible = true, list, footer, chil
   const dismiss = () => (isDismissible ? sheet.close() : Keyboard.dismiss());
   useHardwareBack(dismiss);
   useAnnouncement(title);
-
-  // The second tap of a double tap on the opening control lands on the backdrop.
-  const isSettledRef = useRef(false);
-  useEffect(() => {
-    const timer = setTimeout(() => (isSettledRef.current = true), DURATIONS_MS.long);
-    return () => clearTimeout(timer);
-  }, []);
 
   const heading = (
     <Column gap="xs">
@@ -64,7 +57,7 @@ export function Sheet({ title, message, isDismissible = true, list, footer, chil
           testID="sheet-backdrop"
           aria-hidden
           tabIndex={-1}
-          onPress={() => isSettledRef.current && dismiss()}
+          onPress={dismiss}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -95,6 +88,7 @@ export function Sheet({ title, message, isDismissible = true, list, footer, chil
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }
