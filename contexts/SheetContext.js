@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { createRequiredContext } from './createRequiredContext';
 
 const [SheetActionsContext, useSheet] = createRequiredContext('SheetProvider');
@@ -12,7 +13,10 @@ export { useSheet, useSheetState };
 export function SheetProvider({ children }) {
   const [state, setState] = useState({ element: null });
   const [actions] = useState(() => ({
-    open: (element) => setState({ element }),
+    open(element) {
+      Keyboard.dismiss();
+      setState({ element });
+    },
     close: () => setState((current) => (current.element ? { element: null } : current)),
   }));
 

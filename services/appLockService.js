@@ -16,18 +16,18 @@ export function createAppLockService({ authentication, screenPrivacy, appState, 
   const store = createStore(() => ({ isLocked: false, isCovered: false }));
   const isEnabled = () => appState.store.getState().isAppLockEnabled;
   const getTime = () => clock.getNow().getTime();
-  let externalActivityCount = 0;
+  const externalActivities = new Set();
   let linkOpenedTime = -Infinity;
   /** `{time, isExternalActivity}` while the app is in the background. */
   let backgroundTransition = null;
 
   /** Runs `operation`, which shows system UI such as the camera, without locking on return. */
   async function runExternalActivity(operation) {
-    externalActivityCount += 1;
+    externalActivities.add(operation);
     try {
       return await operation();
     } finally {
-      externalActivityCount -= 1;
+      externalActivities.delete(operation);
     }
   }
 
@@ -71,7 +71,7 @@ export function createAppLockService({ authentication, screenPrivacy, appState, 
 
   function handleBackground() {
     const isExternalActivity =
-      externalActivityCount > 0 || isWithin(linkOpenedTime, LINK_TRANSITION_TIMEOUT_MS);
+      externalActivities.size > 0 || isWithin(linkOpenedTime, LINK_TRANSITION_TIMEOUT_MS);
     linkOpenedTime = -Infinity;
     backgroundTransition ??= { time: getTime(), isExternalActivity };
   }
@@ -97,11 +97,26 @@ export function createAppLockService({ authentication, screenPrivacy, appState, 
     if (lifecycleState === 'background') handleBackground();
     if (lifecycleState === 'active') handleForeground();
     // iOS is `inactive` behind a permission or purchase dialog, where the screen should stay.
-    const isBehindSystemDialog = lifecycleState === 'inactive' && externalActivityCount > 0;
+    const isBehindSystemDialog = lifecycleState === 'inactive' && externalActivities.size > 0;
     store.setState({ isCovered: lifecycleState !== 'active' && !isBehindSystemDialog });
   }
 
+  /** System UI such as the share sheet would otherwise open above the lock screen. */
+  function waitUntilUnlocked() {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(resolveIfUnlocked);
+      function resolveIfUnlocked({ isLocked, isCovered }) {
+        if (isLocked || isCovered) return;
+        unsubscribe();
+        resolve();
+      }
+      resolveIfUnlocked(store.getState());
+    });
+  }
+
   async function lockAtLaunch() {
+    // When Android recreates the activity, JavaScript keeps running and a picker call never ends.
+    externalActivities.clear();
     if (!isEnabled()) return;
     store.setState({ isLocked: true });
     await screenPrivacy.setEnabled(true);
@@ -114,6 +129,7 @@ export function createAppLockService({ authentication, screenPrivacy, appState, 
     setEnabled,
     disable,
     unlock,
+    waitUntilUnlocked,
     handleLifecycleChange,
     lockAtLaunch,
   };

@@ -12,6 +12,7 @@ export function createExportService({ temporaryFiles, sharing, appLock, clock })
     const date = lightFormat(clock.getNow(), 'yyyy-MM-dd');
     const uri = await temporaryFiles.prepareExportUri(`${baseName}-${date}.${extension}`);
     await writeFile(uri);
+    await appLock.waitUntilUnlocked();
     await appLock.runExternalActivity(() => sharing.shareFile(uri, extension));
   }
 

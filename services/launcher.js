@@ -45,9 +45,9 @@ export function createLauncher(dependencies) {
   }
 
   function handleConnectivityChange(isOnline) {
-    const hasReconnected = isOnline && !store.getState().isOnline;
+    if (isOnline === store.getState().isOnline) return;
     store.setState({ isOnline });
-    if (!hasReconnected) return;
+    if (!isOnline) return;
     entitlement.check();
     analysisQueue.runWithoutBackoff();
   }

@@ -15,7 +15,7 @@ export function createPhotoEncoder({ imageProcessor, fileSystem }) {
   }
 
   return {
-    /** @param {{maxEdge: number, quality: number, cropToSquare?: boolean}} format */
+    /** @param {{maxEdge: number, quality: number, cropToSquare?: boolean, rotationDegrees?: number}} format */
     async encodeFile(sourceUri, destinationUri, format) {
       const { uri } = await encodeJpeg(sourceUri, format);
       try {

@@ -20,7 +20,8 @@ const OVERLAY_OPACITIES = { off: 0, faint: 0.25, medium: 0.45, strong: 0.7 };
 
 /**
  * A live view under the previous photo. The frame is square, so that a centred square crop of the
- * picture equals what the user saw, however the phone was held.
+ * picture holds what the user saw. The camera turns the picture when the phone is held sideways, and
+ * "Rotate" on the preview turns it back.
  */
 export function AlignedCamera({ header, overlayUri, onCapture }) {
   const styles = useStyles();

@@ -1,5 +1,4 @@
 import { router, useIsFocused } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../contexts/SheetContext';
 import { getCareWarning } from '../../domain/careWarning';
@@ -9,11 +8,13 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useNow } from '../../hooks/useNow';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useAllowance } from '../../hooks/useScans';
+import { createStylesHook } from '../../hooks/useTheme';
 import { translate } from '../../i18n';
 import { formatRelativeDateTime } from '../../utils/dateFormat';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { RADII, SPACING } from '../../utils/theme';
 import { BumpFields } from '../bump/BumpFields';
-import { ButtonRow, TextButton } from '../common/Button';
+import { ButtonRow, IconButton, TextButton } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Photo, PhotoBadge } from '../common/Photo';
@@ -26,6 +27,7 @@ import { BumpSelector } from './BumpSelector';
 
 /** The second step of Capture. `details` is `{bumpId, label, bodyArea, warningSigns}`. */
 export function PreviewStep({ draft, details, onChangeDetails }) {
+  const styles = useStyles();
   const { capture, scanReader } = useServices();
   const sheet = useSheet();
   const goBack = useGoBack();
@@ -46,6 +48,7 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
     else openPaywall(saveAndAnalyze);
   });
   const [retake] = useAction(capture.discardDraft);
+  const [rotate, isRotating] = useAction(capture.rotateDraft);
 
   function confirmClose() {
     async function discardAndClose() {
@@ -62,11 +65,17 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
     <>
       <ButtonRow
         buttons={[
-          { label: translate('capture.retake'), variant: 'tinted', onPress: retake },
+          {
+            label: translate('capture.retake'),
+            variant: 'tinted',
+            disabled: isRotating,
+            onPress: retake,
+          },
           {
             label: translate('capture.analyze'),
             icon: 'sparkles',
             isLoading: isSaving,
+            disabled: isRotating,
             onPress: analyze,
           },
         ]}
@@ -74,6 +83,7 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
       {isOverAllowance && (
         <TextButton
           label={translate('capture.saveWithoutAnalysis')}
+          disabled={isRotating}
           onPress={() => save({ shouldAnalyze: false })}
         />
       )}
@@ -90,6 +100,14 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
       {careWarning && <CareBanner careWarning={careWarning} />}
       <Photo uri={draft.photoUri} label={translate('photo.label')} style={styles.photo}>
         <PhotoBadge label={formatRelativeDateTime(draft.takenAt, now)} />
+        <IconButton
+          label={translate('capture.rotate')}
+          icon="refresh"
+          color="onPhoto"
+          disabled={isRotating}
+          onPress={rotate}
+          style={styles.rotateButton}
+        />
       </Photo>
       {isOverAllowance && (
         <Notice
@@ -110,4 +128,13 @@ export function PreviewStep({ draft, details, onChangeDetails }) {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '100%', aspectRatio: 4 / 3 } });
+const useStyles = createStylesHook((colors) => ({
+  photo: { width: '100%', aspectRatio: 4 / 3 },
+  rotateButton: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.photoScrim,
+  },
+}));

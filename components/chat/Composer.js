@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useSheet } from '../../contexts/SheetContext';
 import { MESSAGE_MAX_LENGTH } from '../../domain/chat';
 import { isEmergencyMessage } from '../../domain/emergency';
@@ -18,10 +17,7 @@ export function Composer({ attachedScan, isAwaitingReply, onSend }) {
   const sheet = useSheet();
   const [text, setText] = useState('');
 
-  function openScanPicker() {
-    Keyboard.dismiss();
-    sheet.open(<AttachScanSheet selectedId={attachedScan?.id} />);
-  }
+  const openScanPicker = () => sheet.open(<AttachScanSheet selectedId={attachedScan?.id} />);
 
   return (
     <Column gap="sm" style={styles.composer}>

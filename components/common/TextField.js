@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { translate } from '../../i18n';
 import { RADII, SIZES, SPACING } from '../../utils/theme';
@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Column } from './Flex';
 
 const COUNTER_THRESHOLD = 0.8;
+const SELECTION_ALPHA = '55';
 
 /** A text input. With `maxLength`, a counter appears near the limit. */
 export function TextField({ label, value, maxLength, style, containerStyle, ...props }) {
@@ -31,7 +32,12 @@ export function TextField({ label, value, maxLength, style, containerStyle, ...p
         maxLength={maxLength}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        // Android draws the selection opaque, whereas iOS derives a tint from the caret's colour.
+        selectionColor={
+          Platform.OS === 'android' ? `${colors.primary}${SELECTION_ALPHA}` : colors.primary
+        }
+        cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
         keyboardAppearance={scheme}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

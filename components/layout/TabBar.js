@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSubscriberGate } from '../../hooks/usePaywall';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -11,6 +11,9 @@ import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { getFloatingBarStyle } from './floatingBarStyle';
+
+// VoiceOver has no trait for a tab, and would not present it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.home', icon: 'home' },
@@ -41,7 +44,7 @@ export function TabBar({ state, navigation }) {
           return (
             <Touchable
               key={tab.routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={translate(tab.labelKey)}
               aria-selected={isSelected}
               onPress={() => selectTab(tab)}

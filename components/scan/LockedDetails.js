@@ -17,8 +17,10 @@ export function LockedDetails({ onUnlock }) {
   return (
     <Column gap="sm">
       <View style={styles.container} testID="locked-details">
-        <BlurTargetView ref={blurTargetRef} aria-hidden style={styles.target}>
-          <CausesCard causes={[translate('result.locked.placeholder')]} triggers={[]} />
+        <BlurTargetView ref={blurTargetRef} style={styles.target}>
+          <View aria-hidden>
+            <CausesCard causes={[translate('result.locked.placeholder')]} triggers={[]} />
+          </View>
         </BlurTargetView>
         <BlurView
           intensity={28}

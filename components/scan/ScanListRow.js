@@ -35,6 +35,8 @@ export function ScanListRow({ isFirst, isLast, ...rowProps }) {
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
+        // A drag to the right is left to iOS's back gesture.
+        dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
         renderRightActions={renderDeleteAction}
         onSwipeableWillOpen={confirmDeletion}
         onSwipeableOpenStartDrag={() => setIsSwiping(true)}

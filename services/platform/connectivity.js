@@ -1,4 +1,4 @@
-import { addEventListener, configure, fetch as fetchState } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 
 // `isConnected` is null while unknown, and a request is then worth trying.
 const isConnected = (state) => state.isConnected !== false;
@@ -8,7 +8,8 @@ export function createConnectivity() {
   configure({ reachabilityShouldRun: () => false });
 
   return {
-    isOnline: async () => isConnected(await fetchState()),
+    // iOS reports no change while the app is in the background, so the cached state can be stale.
+    isOnline: async () => isConnected(await refresh()),
     subscribe: (listener) => addEventListener((state) => listener(isConnected(state))),
   };
 }

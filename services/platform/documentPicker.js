@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 export const documentPicker = {
   /**
@@ -6,7 +7,8 @@ export const documentPicker = {
    * because file providers disagree on the MIME type of a zip.
    */
   async pickFile() {
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    // iOS hands over a copy in any case, and a second one would never be deleted.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
     return assets?.[0].uri ?? null;
   },
 };

@@ -7,8 +7,10 @@ import { fitWithinEdge, getCenteredSquare } from '../../domain/photo';
  * Writes an upright JPEG without metadata to a temporary file, and resolves with `{uri, base64}`.
  * The size is read from the decoded image, because a picker's size can ignore EXIF orientation.
  */
-async function encodeJpeg(sourceUri, { maxEdge, quality, cropToSquare, includeBase64 }) {
+async function encodeJpeg(sourceUri, options) {
+  const { maxEdge, quality, cropToSquare, rotationDegrees, includeBase64 } = options;
   const context = ImageManipulator.manipulate(sourceUri);
+  if (rotationDegrees) context.rotate(rotationDegrees);
   let image;
   try {
     image = await context.renderAsync().catch((cause) => {

@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -15,6 +16,17 @@ function mapPhoto(result) {
   return asset ? { uri: asset.uri, exif: asset.exif } : null;
 }
 
+/**
+ * Expo drops the picker's result when Android kills the process, but the camera app has written the
+ * photo to the picker's cache directory by then. A cancelled capture leaves an empty file there.
+ */
+function findCameraOutput() {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  const files = directory.exists ? directory.list().filter(({ size }) => size > 0) : [];
+  const [newestFile] = files.sort((first, second) => second.lastModified - first.lastModified);
+  return newestFile ? { uri: newestFile.uri } : null;
+}
+
 /** `source` is 'camera' or 'library'. A photo is `{uri, exif}` of a temporary copy, or null. */
 export const mediaPicker = {
   async requestPermission(source) {
@@ -28,5 +40,6 @@ export const mediaPicker = {
     return mapPhoto(await launch(PICKER_OPTIONS));
   },
 
-  getPendingPhoto: async () => mapPhoto(await getPendingResultAsync()),
+  /** Resolves with the photo that the picker produced while the app was not running. */
+  getPendingPhoto: async () => mapPhoto(await getPendingResultAsync()) ?? findCameraOutput(),
 };

@@ -3,6 +3,16 @@ import { translate } from '../../i18n';
 
 const CHANNEL_ID = 'reminders';
 
+// Without a handler, a reminder that arrives while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 /** Android shows its permission prompt only once a channel exists. iOS ignores the call. */
 function createChannel() {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -11,23 +11,33 @@ export function createCaptureService(dependencies) {
   const { database, photoStore, photoEncoder, fileSystem, mediaPicker } = dependencies;
   const { analysisQueue, appState, appLock, clock, createId } = dependencies;
 
-  /** @param {{uri: string, exif?: object}} photo A temporary file, which this call deletes. */
-  async function createDraft(photo, { bumpId = null, cropToSquare = false }) {
+  /** Replaces the draft with `sourceUri`, re-encoded under a new ID. */
+  function storeDraft(sourceUri, { bumpId, takenAt }, transform) {
     const id = createId();
     const photoFileName = `${id}.jpg`;
+    const format = { ...STORED_PHOTO_FORMAT, ...transform };
+    return photoStore.addPhotos({
+      fileNames: [photoFileName],
+      writeFiles: () =>
+        photoEncoder.encodeFile(sourceUri, photoStore.getUri(photoFileName), format),
+      insertRows: (connection) => replaceDraft(connection, { id, bumpId, photoFileName, takenAt }),
+    });
+  }
+
+  /** @param {{uri: string, exif?: object}} photo A temporary file, which this call deletes. */
+  async function createDraft(photo, { bumpId = null, cropToSquare = false }) {
     const takenAt = getTakenAt(photo.exif, clock.getNow()).toISOString();
-    const format = { ...STORED_PHOTO_FORMAT, cropToSquare };
     try {
-      await photoStore.addPhotos({
-        fileNames: [photoFileName],
-        writeFiles: () =>
-          photoEncoder.encodeFile(photo.uri, photoStore.getUri(photoFileName), format),
-        insertRows: (connection) =>
-          replaceDraft(connection, { id, bumpId, photoFileName, takenAt }),
-      });
+      await storeDraft(photo.uri, { bumpId, takenAt }, { cropToSquare });
     } finally {
       await fileSystem.deleteFile(photo.uri).catch(logError);
     }
+  }
+
+  /** Turns the draft's photo a quarter turn clockwise. */
+  async function rotateDraft() {
+    const draft = await getDraft();
+    if (draft) await storeDraft(draft.photoUri, draft, { rotationDegrees: 90 });
   }
 
   /** @param {'camera' | 'library'} source */
@@ -104,6 +114,7 @@ export function createCaptureService(dependencies) {
     requestPermission,
     pickPhoto,
     createDraft,
+    rotateDraft,
     recoverPendingCapture,
     getDraft,
     saveDraft,

@@ -52,6 +52,15 @@ describe('when on', () => {
     expect(app.platform.screenPrivacy.isEnabled).toBe(true);
   });
 
+  test('a picker call that Android abandoned exempts nothing after the next launch', async () => {
+    app.appLock.runExternalActivity(() => new Promise(() => {}));
+    await app.launcher.launch();
+    await app.appLock.unlock();
+    await leaveAndReturn();
+
+    expect(getLockState().isLocked).toBe(true);
+  });
+
   test('an inactive app is covered but not locked', async () => {
     await setLifecycleState(app, 'inactive');
     expect(getLockState()).toEqual({ isCovered: true, isLocked: false });

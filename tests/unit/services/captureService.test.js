@@ -36,6 +36,17 @@ describe('a photo', () => {
     expect(listFileUris(app)).toEqual([photoUri]);
   });
 
+  test('keeps its date and leaves one file when it is rotated', async () => {
+    await captureDraft(app, { exif: { DateTimeOriginal: '2026:05:01 08:30:00' } });
+    const { takenAt } = await app.capture.getDraft();
+    await app.capture.rotateDraft();
+
+    const rotatedDraft = await app.capture.getDraft();
+    expect(app.platform.imageProcessor.encodeCalls.at(-1).rotationDegrees).toBe(90);
+    expect(rotatedDraft.takenAt).toBe(takenAt);
+    expect(listFileUris(app)).toEqual([rotatedDraft.photoUri]);
+  });
+
   test('takes its date from EXIF', async () => {
     const exif = { DateTimeOriginal: '2026:05:01 08:30:00', OffsetTimeOriginal: '+02:00' };
     const scan = await app.scanReader.getScan(await submitScan(app, { exif }));

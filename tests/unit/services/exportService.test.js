@@ -1,4 +1,10 @@
-import { launchApp, listFileUris, relaunchApp } from '../../support/testApp';
+import {
+  launchApp,
+  listFileUris,
+  relaunchApp,
+  setLifecycleState,
+  waitUntilIdle,
+} from '../../support/testApp';
 
 jest.useFakeTimers();
 
@@ -32,4 +38,18 @@ test('the next launch deletes the export', async () => {
   await shareFile('report');
 
   expect(listFileUris(await relaunchApp(app))).toEqual([]);
+});
+
+test('a locked app opens the share sheet only after the unlock', async () => {
+  await app.appLock.setEnabled(true);
+  await setLifecycleState(app, 'background');
+  await setLifecycleState(app, 'active');
+
+  const sharePromise = shareFile('report');
+  await waitUntilIdle(app);
+  expect(app.platform.sharing.sharedFiles).toHaveLength(0);
+
+  await app.appLock.unlock();
+  await sharePromise;
+  expect(app.platform.sharing.sharedFiles).toHaveLength(1);
 });
