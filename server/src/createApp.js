@@ -29,6 +29,8 @@ export function createApp({ config, logger, pool, callModel }) {
   app.use(
     OpenApiValidator.middleware({
       apiSpec: OPENAPI_PATH,
+      // The probes take no input, and monitors also call them with HEAD.
+      ignorePaths: /^\/(health|ready)$/,
       validateRequests: { allowUnknownQueryParameters: true },
       validateSecurity: false,
       fileUploader: false,

@@ -114,6 +114,12 @@ test.each(['/CHAT', '/chat/', '/chat?a=b'])('the path %s is validated like /chat
   expectProblem(await server.http.post(path).send({}), 400, 'invalid_request');
 });
 
+test.each(['/health', '/ready'])('%s answers HEAD', async (path) => {
+  const server = await startTestServer(database);
+
+  expect((await server.http.head(path)).status).toBe(200);
+});
+
 test('an unsupported method gives 405', async () => {
   const server = await startTestServer(database);
 
