@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../contexts/SheetContext';
@@ -45,11 +45,11 @@ export function ScanListRow({ isFirst, isLast, ...rowProps }) {
       >
         <ScanRow
           {...rowProps}
+          // The end of a swipe must not open the scan.
+          ignoresPress={isSwiping}
           accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
           onAccessibilityAction={confirmDeletion}
         />
-        {/* The end of a swipe must not press the row. */}
-        {isSwiping && <View style={StyleSheet.absoluteFill} />}
       </Swipeable>
       {!isLast && <View style={styles.separator} />}
     </View>

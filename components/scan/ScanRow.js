@@ -37,18 +37,25 @@ function ScanStatus({ scan, phase }) {
 }
 
 /** A scan in a list. A locked one opens the Paywall, and its warning stays readable. */
-export function ScanRow({ scan, title, subtitle, openPaywall, ...touchableProps }) {
+export function ScanRow({ scan, title, subtitle, openPaywall, ignoresPress, ...touchableProps }) {
   const sheet = useSheet();
   const phase = useScanPhase(scan);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_INLINE_STATUS_WIDTH;
   const openScan = () => router.navigate(`/scan/${scan.id}`);
+
+  function handlePress() {
+    if (ignoresPress) return;
+    if (scan.isLocked) openPaywall(openScan);
+    else openScan();
+  }
+
   return (
     <Row>
       <Touchable
         testID="scan-row"
         aria-label={joinSpoken(title, subtitle, getStatusLabel(scan, phase))}
-        onPress={scan.isLocked ? () => openPaywall(openScan) : openScan}
+        onPress={handlePress}
         style={[styles.row, scan.careWarning && styles.rowWithWarning]}
         {...touchableProps}
       >
