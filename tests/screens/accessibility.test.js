@@ -2,8 +2,8 @@ import { isHiddenFromAccessibility, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { UNDECODABLE_CONTENT } from '../support/fakeMedia';
 import { renderApp } from '../support/renderApp';
-import { press } from '../support/screenActions';
-import { listAnnouncements } from '../support/screenQueries';
+import { press, pressTab } from '../support/screenActions';
+import { TAB_ROLE, listAnnouncements } from '../support/screenQueries';
 
 const MIN_TOUCH_TARGET = 44;
 
@@ -78,9 +78,9 @@ test.each([
 test('the tab bar marks the open tab as selected', async () => {
   await renderApp();
 
-  await press('History', 'tab');
+  await pressTab('History');
 
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('History');
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('History');
 });
 
 test('a photo that cannot be used is announced', async () => {

@@ -113,6 +113,25 @@ describe('preview', () => {
     expect(screen.queryByText(/no longer on this phone/)).toBeNull();
   });
 
+  test('"Rotate the photo" replaces the photo with a turned copy', async () => {
+    const { fileSystem, imageProcessor } = await renderPreview();
+
+    await press('Rotate the photo');
+
+    const { uri } = screen.getByLabelText('Photo of the bump').props.source;
+    expect(imageProcessor.encodeCalls.at(-1)).toMatchObject({ rotationDegrees: 90 });
+    expect([...fileSystem.files.keys()]).toEqual([uri]);
+  });
+
+  test('"Analyze" is disabled while the photo is rotated', async () => {
+    const { imageProcessor } = await renderPreview();
+    imageProcessor.encodeJpeg = () => new Promise(() => {});
+
+    await press('Rotate the photo');
+
+    expect(getButton('Analyze')).toBeDisabled();
+  });
+
   test('"Retake" keeps the entered name', async () => {
     await renderPreview();
     await enterText('Name it (optional)', 'Elbow');

@@ -12,7 +12,7 @@ describe('disclaimer gate', () => {
     await renderApp({ appState });
 
     expect(screen.getByText('For learning, not diagnosis')).toBeOnTheScreen();
-    expect(screen.queryAllByRole('tab')).toEqual([]);
+    expect(screen.queryByLabelText('Home')).toBeNull();
   });
 
   test('"I understand" stores the acceptance and opens Home', async () => {

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { SOURCES } from '../../config/sources';
 import { renderApp } from '../support/renderApp';
-import { applyChange, enterText, press } from '../support/screenActions';
+import { applyChange, enterText, press, pressTab } from '../support/screenActions';
 import {
   getButton,
   getSheetTitle,
@@ -95,7 +95,7 @@ describe('"Delete all data"', () => {
     const { fileSystem } = await renderSettings();
 
     await deleteAllData();
-    await press('History', 'tab');
+    await pressTab('History');
 
     expect(screen.getByText('No scans yet')).toBeOnTheScreen();
     expect(fileSystem.files.size).toBe(0);
@@ -105,7 +105,7 @@ describe('"Delete all data"', () => {
     await renderSettings({ usedScanCount: 2 });
 
     await deleteAllData();
-    await press('Home', 'tab');
+    await pressTab('Home');
 
     expect(screen.getByText('No free scans left this week')).toBeOnTheScreen();
   });
@@ -176,9 +176,9 @@ describe('import', () => {
     await deleteAllData();
 
     await importFile(app, exportBytes);
-    await press('History', 'tab');
+    await pressTab('History');
 
-    expect(screen.getByText('Imported 2 scans and 0 messages')).toBeOnTheScreen();
+    expect(screen.getByText('Imported 2 scans')).toBeOnTheScreen();
     expect(listScanRowLabels()).toHaveLength(2);
   });
 

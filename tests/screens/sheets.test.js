@@ -1,4 +1,7 @@
 import { screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
+import { Sheet } from '../../components/sheets/Sheet';
 import { DURATIONS_MS } from '../../utils/theme';
 import { renderApp } from '../support/renderApp';
 import {
@@ -32,24 +35,35 @@ test('a sheet is announced, and hides its screen from a screen reader', async ()
   expect(queryButton('More actions')).toBeNull();
 });
 
+test('opening a sheet dismisses the keyboard', async () => {
+  await renderApp({ url: '/chat', isSubscriber: true });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await press('Attach a scan');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
 test('the backdrop closes a sheet', async () => {
-  await advanceTime(await renderNoteSheet(), DURATIONS_MS.long);
+  await renderNoteSheet();
 
   await pressBackdrop();
 
   expect(getSheetTitle()).toBeNull();
 });
 
-test('the backdrop ignores the second tap of the double tap that opened the sheet', async () => {
-  await renderNoteSheet();
+test('a sheet is covered against a double tap only while it appears', async () => {
+  const app = await renderNoteSheet();
+  const guard = screen.UNSAFE_getByType(Sheet).findByType(DoubleTapGuard);
+  expect(guard.children).toHaveLength(1);
 
-  await pressBackdrop();
+  await advanceTime(app, DURATIONS_MS.long);
 
-  expect(getSheetTitle()).toBe('Edit note');
+  expect(guard.children).toEqual([]);
 });
 
 test('the backdrop does not discard typed text', async () => {
-  await advanceTime(await renderNoteSheet(), DURATIONS_MS.long);
+  await renderNoteSheet();
   await enterText('Note', 'Itchy');
 
   await pressBackdrop();

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 import { waitUntilRendered } from './renderApp';
+import { TAB_ROLE } from './screenQueries';
 
 /** Runs `operation`, which changes the app from outside its screens. */
 export async function applyChange(operation) {
@@ -17,6 +18,8 @@ export async function sendEvent(element, eventName, ...args) {
 
 export const press = (name, role = 'button') =>
   sendEvent(screen.getByRole(role, { name }), 'press');
+
+export const pressTab = (name) => press(name, TAB_ROLE);
 
 /** Presses twice before the app can render the first press. */
 export function pressTwice(name) {

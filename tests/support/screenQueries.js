@@ -3,6 +3,9 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 export const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
+/** iOS has no accessibility trait for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export const getButton = (name) => screen.getByRole('button', { name });
 export const queryButton = (name) => screen.queryByRole('button', { name });
 

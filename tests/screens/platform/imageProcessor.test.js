@@ -18,6 +18,7 @@ function installManipulator(size) {
   const context = {
     crop: jest.fn(setSize),
     resize: jest.fn(setSize),
+    rotate: jest.fn(() => setSize({ width: size.height, height: size.width })),
     release: jest.fn(),
     renderAsync: jest.fn(async () => {
       const { width, height } = size;
@@ -57,6 +58,13 @@ test('cropToSquare keeps the centred square', async () => {
 
   expect(await encodeJpeg({ cropToSquare: true })).toMatchObject({ width: 480, height: 480 });
   expect(context.crop).toHaveBeenCalledWith({ originX: 80, originY: 0, width: 480, height: 480 });
+});
+
+test('rotationDegrees turns the photo before its size is read', async () => {
+  const { context } = installManipulator({ width: 8000, height: 6000 });
+
+  expect(await encodeJpeg({ rotationDegrees: 90 })).toMatchObject({ width: 1536, height: 2048 });
+  expect(context.rotate).toHaveBeenCalledWith(90);
 });
 
 test('the context and each decoded image are released once', async () => {

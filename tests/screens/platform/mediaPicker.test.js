@@ -1,7 +1,9 @@
+import { Directory } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { mediaPicker } from '../../../services/platform/mediaPicker';
 
+jest.mock('expo-file-system', () => ({ Directory: jest.fn(), Paths: {} }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -55,6 +57,19 @@ test.each([
   ['nothing', null, null],
 ])('a pending result that holds %s is mapped', async (_, result, expectedPhoto) => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+  Directory.mockReturnValue({ exists: false });
 
   expect(await mediaPicker.getPendingPhoto()).toEqual(expectedPhoto);
+});
+
+test("without a pending result, the newest non-empty file of the picker's cache is used", async () => {
+  const files = [
+    { uri: 'file:///older.jpg', size: 10, lastModified: 1 },
+    { uri: 'file:///newer.jpg', size: 10, lastModified: 2 },
+    { uri: 'file:///cancelled.jpg', size: 0, lastModified: 3 },
+  ];
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  Directory.mockReturnValue({ exists: true, list: () => files });
+
+  expect(await mediaPicker.getPendingPhoto()).toEqual({ uri: 'file:///newer.jpg' });
 });

@@ -11,7 +11,11 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
+
+// The adapter sets its handler on import, before the mocks are cleared for the first test.
+const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
 
 const buildResponse = (data) => ({ notification: { request: { content: { data } } } });
 
@@ -42,6 +46,10 @@ test('a reminder is scheduled for its date on the channel, with its bump as data
     content: { title: 'Title', body: 'Body', data: { bumpId: 'jaw' } },
     trigger: { type: 'date', date, channelId },
   });
+});
+
+test('a reminder is shown while the app is open', async () => {
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
 test('listScheduledIds returns the identifiers', async () => {

@@ -1,14 +1,17 @@
 import * as NetInfo from '@react-native-community/netinfo';
+import { getDocumentAsync } from 'expo-document-picker';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { authentication } from '../../../services/platform/authentication';
 import { createConnectivity } from '../../../services/platform/connectivity';
+import { documentPicker } from '../../../services/platform/documentPicker';
 import { screenPrivacy } from '../../../services/platform/screenPrivacy';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-document-picker');
 jest.mock('expo-local-authentication');
 jest.mock('expo-screen-capture');
 
@@ -26,7 +29,7 @@ describe('connectivity', () => {
     [false, false],
   ])('when isConnected is %s', (isConnected, expectedIsOnline) => {
     test(`isOnline resolves with ${expectedIsOnline}`, async () => {
-      NetInfo.fetch.mockResolvedValue({ isConnected, isInternetReachable: false });
+      NetInfo.refresh.mockResolvedValue({ isConnected, isInternetReachable: false });
 
       expect(await createConnectivity().isOnline()).toBe(expectedIsOnline);
     });
@@ -52,11 +55,37 @@ describe('screenPrivacy', () => {
     android: [ScreenCapture.preventScreenCaptureAsync, ScreenCapture.allowScreenCaptureAsync],
   });
 
-  test.each([true, false])("setEnabled(%s) uses the platform's protection", async (isEnabled) => {
-    await screenPrivacy.setEnabled(isEnabled);
+  test.each([
+    [true, ['disable', 'enable'], ['enable']],
+    [false, ['disable'], ['disable']],
+  ])(
+    'setEnabled(%s) makes the calls %j on Android and %j on iOS',
+    async (isEnabled, android, ios) => {
+      const calls = [];
+      enableProtection.mockImplementation(async () => calls.push('enable'));
+      disableProtection.mockImplementation(async () => calls.push('disable'));
 
-    expect(enableProtection).toHaveBeenCalledTimes(isEnabled ? 1 : 0);
-    expect(disableProtection).toHaveBeenCalledTimes(isEnabled ? 0 : 1);
+      await screenPrivacy.setEnabled(isEnabled);
+
+      expect(calls).toEqual(Platform.select({ android, ios }));
+    },
+  );
+});
+
+describe('documentPicker', () => {
+  test('asks for a copy in the cache only on Android', async () => {
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///export.zip' }] });
+
+    expect(await documentPicker.pickFile()).toBe('file:///export.zip');
+    expect(getDocumentAsync).toHaveBeenCalledWith({
+      copyToCacheDirectory: Platform.OS === 'android',
+    });
+  });
+
+  test('resolves with null when cancelled', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await documentPicker.pickFile()).toBeNull();
   });
 });
 
