@@ -28,7 +28,7 @@ test('a swipe deletes the scan and its file after confirmation', async ({ app })
 
   await expect(getScanRows(app)).toHaveCount(2);
   await expect(app.getControl('Inflamed papule, Today, Mild')).toBeHidden();
-  expect(await listPhotoFiles(app)).toHaveLength(2);
+  await expect.poll(() => listPhotoFiles(app)).toHaveLength(2);
 });
 
 test('a cancelled swipe neither deletes nor opens the scan', async ({ app, page }) => {
@@ -72,7 +72,7 @@ test('deleting a bump deletes its scans and their files', async ({ app }) => {
   await app.tapInSheet('Delete');
 
   await expect(app.getText('1 bump · 1 scan')).toBeVisible();
-  expect(await listPhotoFiles(app)).toHaveLength(1);
+  await expect.poll(() => listPhotoFiles(app)).toHaveLength(1);
 });
 
 test('a scan moves to another bump', async ({ app }) => {

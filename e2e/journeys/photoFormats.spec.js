@@ -53,6 +53,26 @@ test('all eight EXIF orientations are stored upright', async ({ app }) => {
   }
 });
 
+test('"Rotate the photo" turns the stored photo and the upload clockwise', async ({ app }) => {
+  const requests = recordRequestBodies(app, '/analyze');
+  const file = await encodePhotoFile(drawQuadrants({ width: 120, height: 80 }).jpeg());
+  await app.launch();
+  await app.previewPhoto({ file });
+
+  await app.tap('Rotate the photo');
+  await expect(app.getControl('Photo of the bump', 'img')).toHaveJSProperty('naturalWidth', 80);
+  await app.tap('Analyze');
+
+  await expectResult(app);
+  const expectedQuadrants = ['blue', 'red', 'yellow', 'green'];
+  const storedPhotos = await readPhotoFiles(app);
+  expect(storedPhotos).toHaveLength(1);
+  expect(await readQuadrants(storedPhotos[0])).toEqual(expectedQuadrants);
+  expect(await readQuadrants(Buffer.from(requests[0].imageBase64, 'base64'))).toEqual(
+    expectedQuadrants,
+  );
+});
+
 const ENCODERS = {
   PNG: (image) => image.png(),
   'progressive JPEG': (image) => image.jpeg({ progressive: true }),
