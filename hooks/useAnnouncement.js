@@ -1,11 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useIsCovered } from '../contexts/CoveredContext';
 import { announce } from '../utils/announce';
 
-/** Has the screen reader speak `message` when it appears or changes, unless the app is locked. */
+/** Has the screen reader speak `message` once when it appears or changes, or after the unlock. */
 export function useAnnouncement(message) {
   const isCovered = useIsCovered();
+  const lastMessageRef = useRef(null);
+
   useEffect(() => {
-    if (message && !isCovered) announce(message);
+    if (isCovered || message === lastMessageRef.current) return;
+    lastMessageRef.current = message;
+    if (message) announce(message);
   }, [message, isCovered]);
 }
