@@ -8,6 +8,10 @@ const executablePath =
   which.sync('chromium-browser', { nothrow: true });
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
+// A zone in which it is about noon, so that no test sees the day or the week change.
+const hoursAfterNoon = new Date().getUTCHours() - 12;
+process.env.TZ ??= `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+
 module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
