@@ -5,11 +5,12 @@ import { SourceStep } from '../components/capture/SourceStep';
 import { RecordFallbackScreen } from '../components/common/QueryFallback';
 import { useServices } from '../contexts/ServicesContext';
 import { BODY_AREAS, LABEL_MAX_LENGTH } from '../domain/bump';
+import { WARNING_SIGNS } from '../domain/careWarning';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { useBump } from '../hooks/useScans';
 import { translate } from '../i18n';
 
-/** Optional parameters: `bumpId` for a follow-up, or `label` and `bodyArea` for a new bump. */
+/** The optional parameters `bumpId`, `label`, `bodyArea` and `warningSigns` fill in the form. */
 export default function CaptureScreen() {
   const { capture } = useServices();
   const params = useLocalSearchParams();
@@ -26,7 +27,7 @@ function CaptureSteps({ draft, params }) {
     bumpId: draft?.bumpId ?? params.bumpId ?? null,
     label: String(params.label ?? '').slice(0, LABEL_MAX_LENGTH),
     bodyArea: BODY_AREAS.includes(params.bodyArea) ? params.bodyArea : BODY_AREAS[0],
-    warningSigns: [],
+    warningSigns: WARNING_SIGNS.filter((sign) => params.warningSigns?.includes(sign)),
   });
   const isBumpMissing = useBump(form.bumpId).data === null;
   const details = isBumpMissing ? { ...form, bumpId: null } : form;

@@ -1,7 +1,7 @@
 import { AppError } from './AppError';
 
-export const BACKUP_FORMAT = 'dapple-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_FORMAT = 'dapple-backup';
+const BACKUP_VERSION = 1;
 
 export const MANIFEST_PATH = 'manifest.json';
 export const RECORD_PATHS = {

@@ -11,3 +11,13 @@ export function compareScans(first, second) {
     change: getSeverityChange(before.severity, after.severity),
   };
 }
+
+/**
+ * Compare needs two unlocked results.
+ *
+ * @returns {'available' | 'locked' | 'too_few_results'}
+ */
+export function getComparisonAvailability({ points, lockedResultCount }) {
+  if (points.length >= 2) return 'available';
+  return points.length + lockedResultCount >= 2 ? 'locked' : 'too_few_results';
+}

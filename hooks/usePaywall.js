@@ -23,10 +23,3 @@ export function usePaywall() {
     router.navigate('/paywall');
   }, []);
 }
-
-/** Returns a function that runs `action` at once for a subscriber, or else after the Paywall. */
-export function useSubscriberGate() {
-  const { entitlement } = useServices();
-  const openPaywall = usePaywall();
-  return (action) => (entitlement.isSubscriber() ? action() : openPaywall(action));
-}

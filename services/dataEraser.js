@@ -1,3 +1,4 @@
+import { logError } from '../utils/logError';
 import { deleteAllBumps } from './database/bumpRepository';
 import { deleteAllMessages } from './database/chatRepository';
 import { deleteDraft } from './database/draftRepository';
@@ -19,7 +20,8 @@ export function createDataEraser(dependencies) {
     await reminders.synchronize();
     await notifications.dismissDelivered();
     await appLock.disable();
-    await database.vacuum();
+    // This only reclaims space, and can fail on a full disk. The rows are already overwritten.
+    await database.vacuum().catch(logError);
   }
 
   return { deleteAllData };

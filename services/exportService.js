@@ -1,7 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** Writes a file to the export directory and offers it through the system share sheet. */
-export function createExportService({ temporaryFiles, sharing, appLock, clock }) {
+export function createExportService(dependencies) {
+  const { temporaryFiles, fileSystem, viewCapture, sharing, appLock, clock } = dependencies;
+
   /**
    * @param {object} options
    * @param {string} options.baseName The file name, to which the date and `extension` are added.
@@ -16,5 +18,12 @@ export function createExportService({ temporaryFiles, sharing, appLock, clock })
     await appLock.runExternalActivity(() => sharing.shareFile(uri, extension));
   }
 
-  return { shareFile };
+  /** Shares a picture of the rendered view at `viewRef`. */
+  function shareView(viewRef, baseName) {
+    const writeFile = async (uri) =>
+      fileSystem.writeBase64(uri, await viewCapture.captureBase64(viewRef));
+    return shareFile({ baseName, extension: 'jpg', writeFile });
+  }
+
+  return { shareFile, shareView };
 }

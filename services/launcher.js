@@ -33,7 +33,7 @@ export function createLauncher(dependencies) {
 
   function refresh() {
     store.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
-    entitlement.check();
+    entitlement.checkEntitlement();
     analysisQueue.run();
     synchronizeReminders();
     scheduleMidnightRefresh();
@@ -48,7 +48,7 @@ export function createLauncher(dependencies) {
     if (isOnline === store.getState().isOnline) return;
     store.setState({ isOnline });
     if (!isOnline) return;
-    entitlement.check();
+    entitlement.checkEntitlement();
     analysisQueue.runWithoutBackoff();
   }
 
@@ -69,8 +69,8 @@ export function createLauncher(dependencies) {
     unsubscribeFunctions = [
       lifecycle.subscribe(handleLifecycleChange),
       connectivity.subscribe(handleConnectivityChange),
-      billing.subscribe(entitlement.check),
-      entitlement.store.subscribe(({ isSubscriber }) => isSubscriber && analysisQueue.run()),
+      billing.subscribe(entitlement.checkEntitlement),
+      entitlement.store.subscribe(() => analysisQueue.run()),
       database.subscribe(synchronizeReminders),
     ];
     refresh();

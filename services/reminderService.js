@@ -42,7 +42,7 @@ export function createReminderService({ database, notifications, appLock, clock 
     subscribeToTaps: (listener) => notifications.subscribeToTaps(listener),
 
     /** Resolves with false, and changes nothing, when notification permission is denied. */
-    async setInterval(bumpId, reminderInterval) {
+    async setReminderInterval(bumpId, reminderInterval) {
       if (reminderInterval && !(await requestPermission())) return false;
       await database.write((connection) =>
         updateReminderInterval(connection, bumpId, reminderInterval),

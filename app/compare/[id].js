@@ -5,6 +5,7 @@ import { ComparisonView } from '../../components/compare/ComparisonView';
 import { Header } from '../../components/layout/Header';
 import { ScrollScreen } from '../../components/layout/Screen';
 import { LockedScanState } from '../../components/scan/LockedScanState';
+import { getComparisonAvailability } from '../../domain/comparison';
 import { useBumpOverview } from '../../hooks/useScans';
 import { translate } from '../../i18n';
 
@@ -15,11 +16,11 @@ export default function CompareScreen() {
   const title = translate('compare.title');
   if (!query.data) return <RecordFallbackScreen title={title} query={query} />;
 
-  const { points, lockedResultCount } = query.data;
-  if (points.length >= 2) return <ComparisonView points={points} />;
+  const availability = getComparisonAvailability(query.data);
+  if (availability === 'available') return <ComparisonView points={query.data.points} />;
   return (
     <ScrollScreen header={<Header title={title} />}>
-      {points.length + lockedResultCount >= 2 ? (
+      {availability === 'locked' ? (
         <LockedScanState />
       ) : (
         <StateView

@@ -14,31 +14,31 @@ import { UnanalyzedStatus } from '../../components/scan/UnanalyzedStatus';
 import { useScanMenu } from '../../components/scan/useScanMenu';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLeaveOnDeletion } from '../../hooks/useLeaveOnDeletion';
-import { usePaywall, useSubscriberGate } from '../../hooks/usePaywall';
+import { usePaywall } from '../../hooks/usePaywall';
 import { useScan } from '../../hooks/useScans';
 import { translate } from '../../i18n';
 
 export default function ResultScreen() {
   const { id } = useLocalSearchParams();
-  const { chat } = useServices();
   const query = useScan(id);
   const isDeleted = useLeaveOnDeletion(query.data);
   // This hook lives here because subscribing reloads the scan, which unmounts `Result`.
-  const runAsSubscriber = useSubscriberGate();
-
-  function openChat() {
-    chat.attachScan(id);
-    router.dismissTo('/chat');
-  }
+  const openPaywall = usePaywall();
 
   if (isDeleted) return <Screen />;
   if (!query.data) return <RecordFallbackScreen title={translate('result.title')} query={query} />;
-  return <Result scan={query.data} onAskAssistant={() => runAsSubscriber(openChat)} />;
+  return <Result scan={query.data} openPaywall={openPaywall} />;
 }
 
-function Result({ scan, onAskAssistant }) {
+function Result({ scan, openPaywall }) {
+  const { chat } = useServices();
   const openMenu = useScanMenu(scan);
   const { analysis } = scan;
+
+  function openChat() {
+    chat.attachScan(scan.id);
+    router.dismissTo('/chat');
+  }
 
   const footer = (
     <>
@@ -47,7 +47,7 @@ function Result({ scan, onAskAssistant }) {
           label={translate('result.askAssistant')}
           icon="chatbubble-ellipses-outline"
           variant={analysis.hasDetails ? 'filled' : 'tinted'}
-          onPress={onAskAssistant}
+          onPress={analysis.hasDetails ? openChat : () => openPaywall(openChat)}
         />
       )}
       <FooterCaption>{translate('result.disclaimer')}</FooterCaption>
@@ -63,18 +63,21 @@ function Result({ scan, onAskAssistant }) {
       scrollResetKey={scan.warningSigns.join()}
     >
       {scan.careWarning && <CareBanner careWarning={scan.careWarning} />}
-      {scan.isLocked ? <LockedScanState /> : <UnlockedScan scan={scan} />}
+      {scan.isLocked ? <LockedScanState /> : <UnlockedScan scan={scan} openPaywall={openPaywall} />}
     </ScrollScreen>
   );
 }
 
-function UnlockedScan({ scan }) {
-  const openPaywall = usePaywall();
+function UnlockedScan({ scan, openPaywall }) {
   const { analysis } = scan;
   return (
     <>
       <ScanPhoto scan={scan} />
-      {analysis ? <AnalysisSummary analysis={analysis} /> : <UnanalyzedStatus scan={scan} />}
+      {analysis ? (
+        <AnalysisSummary analysis={analysis} />
+      ) : (
+        <UnanalyzedStatus scan={scan} openPaywall={openPaywall} />
+      )}
       {analysis?.hasDetails && <AnalysisDetails analysis={analysis} />}
       {analysis && !analysis.hasDetails && <LockedDetails onUnlock={openPaywall} />}
       <ScanRecordCard scan={scan} />

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { getBumpAdvice } from '../../domain/careWarning';
+import { getComparisonAvailability } from '../../domain/comparison';
 import { useNow } from '../../hooks/useNow';
 import { translate } from '../../i18n';
 import { getBumpAreaCaption, getBumpName, joinCaption } from '../../utils/labels';
@@ -26,9 +27,11 @@ function describeTracking(bump, now) {
 export function BumpOverview({ overview: { bump, points, lockedResultCount }, onUnlock }) {
   const now = useNow();
   const advice = getBumpAdvice(bump, points, now);
-  const canCompare = points.length >= 2;
-  const isCompareLocked = points.length + lockedResultCount >= 2;
-  const compareHint = translate(isCompareLocked ? 'compare.needsUnlock' : 'compare.needsTwoScans');
+  const availability = getComparisonAvailability({ points, lockedResultCount });
+  const canCompare = availability === 'available';
+  const compareHint = translate(
+    availability === 'locked' ? 'compare.needsUnlock' : 'compare.needsTwoScans',
+  );
 
   return (
     <Column gap="md" style={styles.container}>

@@ -50,7 +50,7 @@ function ReminderSheet({ bump }) {
   const [isDenied, setIsDenied] = useState(false);
   const [selectInterval] = useAction(async (interval) => {
     playSelectionHaptic();
-    if (await reminders.setInterval(bump.id, interval)) sheet.close();
+    if (await reminders.setReminderInterval(bump.id, interval)) sheet.close();
     else setIsDenied(true);
   });
 

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../hooks/useNow';
 import { useOverlayPhotoUri } from '../../hooks/useScans';
 import { translate } from '../../i18n';
-import { formatShortDate } from '../../utils/dateFormat';
 import { getBumpName } from '../../utils/labels';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -30,13 +28,12 @@ export function FirstScanIntro() {
 
 export function FollowUpIntro({ bump }) {
   const { data: overlayUri } = useOverlayPhotoUri(bump.id);
-  const date = formatShortDate(bump.lastScanAt, useNow());
   if (overlayUri === undefined) return null;
   return (
     <>
       {overlayUri ? (
         <Photo uri={overlayUri} label={translate('camera.overlayPhoto')} style={styles.photo}>
-          <PhotoBadge label={translate('bump.lastScan', { date })} />
+          <PhotoBadge label={translate('camera.overlayPhoto')} />
         </Photo>
       ) : (
         <FramingIllustration />

@@ -9,7 +9,7 @@ import { Column } from './Flex';
 
 const ILLUSTRATION_SIZE = { width: 152, height: 112 };
 
-export function DotIllustration({ icon, tone = 'primary' }) {
+function DotIllustration({ icon, tone = 'primary' }) {
   const { foreground, tint } = useToneColors(tone);
   return (
     <View style={styles.illustration} aria-hidden>

@@ -25,7 +25,7 @@ const MODES = ['sideBySide', 'slider'];
 
 /** Compares two of `points`, which holds at least two results, oldest first. */
 export function ComparisonView({ points }) {
-  const { report } = useServices();
+  const { exporter } = useServices();
   const sheet = useSheet();
   const now = useNow();
   const [mode, setMode] = useState('slider');
@@ -39,7 +39,7 @@ export function ComparisonView({ points }) {
   const Photos = mode === 'slider' ? CompareSlider : SideBySide;
 
   const [shareImage] = useAction((viewRef) =>
-    report.shareComparisonImage(viewRef).finally(() => setIsSharing(false)),
+    exporter.shareView(viewRef, 'dapple-comparison').finally(() => setIsSharing(false)),
   );
 
   function renderSelectionRow(title, point, otherPoint) {

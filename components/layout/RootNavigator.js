@@ -24,7 +24,7 @@ export function RootNavigator() {
     animation: isMotionReduced ? 'none' : 'default',
   };
   // These screens slide up but are not native modals, which would sit above the app lock.
-  const riseOptions = { animation: isMotionReduced ? 'none' : 'slide_from_bottom' };
+  const slideUpOptions = { animation: isMotionReduced ? 'none' : 'slide_from_bottom' };
   const fadeOptions = { animation: isMotionReduced ? 'none' : 'fade' };
 
   return (
@@ -32,14 +32,14 @@ export function RootNavigator() {
       <Stack screenOptions={screenOptions}>
         <Stack.Protected guard={hasAccepted}>
           <Stack.Screen name="(tabs)" options={fadeOptions} />
-          <Stack.Screen name="capture" options={{ ...riseOptions, gestureEnabled: false }} />
+          <Stack.Screen name="capture" options={{ ...slideUpOptions, gestureEnabled: false }} />
           <Stack.Screen name="camera" options={fadeOptions} />
           <Stack.Screen name="analyzing/[id]" options={fadeOptions} />
           <Stack.Screen name="scan/[id]" />
           <Stack.Screen name="photo/[id]" options={{ ...fadeOptions, ...EDGE_SWIPE_OPTIONS }} />
           <Stack.Screen name="bump/[id]" />
           <Stack.Screen name="compare/[id]" options={EDGE_SWIPE_OPTIONS} />
-          <Stack.Screen name="paywall" options={riseOptions} />
+          <Stack.Screen name="paywall" options={slideUpOptions} />
           <Stack.Screen name="about/[topic]" />
           <Stack.Screen name="+not-found" />
         </Stack.Protected>

@@ -1,6 +1,5 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { useEntitlement } from '../../contexts/EntitlementContext';
 import { useSheet, useSheetState } from '../../contexts/SheetContext';
 import { Column } from '../common/Flex';
 
@@ -9,10 +8,9 @@ export function SheetHost({ children }) {
   const { element } = useSheetState();
   const { close } = useSheet();
   const pathname = usePathname();
-  const { isSubscriber } = useEntitlement();
 
-  // A sheet belongs to the screen that opened it, and can hold content that a lapse locks.
-  useEffect(close, [close, pathname, isSubscriber]);
+  // A sheet belongs to the screen that opened it.
+  useEffect(close, [close, pathname]);
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { Platform, View } from 'react-native';
-import { useSubscriberGate } from '../../hooks/usePaywall';
+import { useEntitlement } from '../../contexts/EntitlementContext';
+import { usePaywall } from '../../hooks/usePaywall';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { createStylesHook } from '../../hooks/useTheme';
 import { translate } from '../../i18n';
@@ -25,12 +26,13 @@ const TABS = [
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { bottomInset } = useScreenInsets();
-  const runAsSubscriber = useSubscriberGate();
+  const { isSubscriber } = useEntitlement();
+  const openPaywall = usePaywall();
 
   function selectTab({ routeName, isPaid }) {
     playSelectionHaptic();
     const navigate = () => navigation.navigate(routeName);
-    if (isPaid) runAsSubscriber(navigate);
+    if (isPaid && !isSubscriber) openPaywall(navigate);
     else navigate();
   }
 

@@ -29,7 +29,7 @@ export function CausesCard({ causes, triggers }) {
   );
 }
 
-export function HealingCard({ healingTimeline }) {
+function HealingCard({ healingTimeline }) {
   return (
     <TitledCard icon="hourglass-outline" title={translate('result.healing')}>
       <Paragraph>{healingTimeline}</Paragraph>

@@ -5,6 +5,9 @@ import { usePaywall } from '../../hooks/usePaywall';
 import { translate } from '../../i18n';
 import { Button, TextButton } from '../common/Button';
 
+/** Failures that sending the same photo again would repeat. */
+const PHOTO_FAILURE_REASONS = ['not_skin', 'photo_missing', 'too_large'];
+
 /** The Analyzing screen's buttons once the scan has stopped without a result. */
 export function AnalysisOutcomeActions({ scan, phase }) {
   const { scanEditor } = useServices();
@@ -20,7 +23,8 @@ export function AnalysisOutcomeActions({ scan, phase }) {
     await scanEditor.deleteScan(scan.id);
     // Deleting a bump's only scan deletes the bump, so its details start the next one.
     const { id: bumpId, scanCount, label, bodyArea } = scan.bump;
-    const params = scanCount > 1 ? { bumpId } : { label: label ?? '', bodyArea };
+    const bumpParams = scanCount > 1 ? { bumpId } : { label: label ?? '', bodyArea };
+    const params = { ...bumpParams, warningSigns: scan.warningSigns.join() };
     router.replace({ pathname: '/capture', params });
   });
 
@@ -35,7 +39,7 @@ export function AnalysisOutcomeActions({ scan, phase }) {
   if (phase === 'offline' || phase === 'rate_limited') {
     return <Button label={translate('common.done')} onPress={showScan} />;
   }
-  const needsNewPhoto = ['not_skin', 'photo_missing'].includes(scan.failureReason);
+  const needsNewPhoto = PHOTO_FAILURE_REASONS.includes(scan.failureReason);
   return (
     <>
       {needsNewPhoto ? (

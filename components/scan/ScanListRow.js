@@ -1,27 +1,24 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../contexts/SheetContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { translate } from '../../i18n';
 import { RADII, SIZES, SPACING } from '../../utils/theme';
 import { Icon } from '../common/Icon';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { DeleteScanSheet } from './DeleteScanSheet';
 import { ScanRow } from './ScanRow';
 
 /** A ScanRow as one slice of a card in a virtualized list, with swipe to delete. */
 export function ScanListRow({ isFirst, isLast, ...rowProps }) {
   const styles = useStyles();
-  const { scanEditor } = useServices();
   const sheet = useSheet();
   const swipeableRef = useRef(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
   function confirmDeletion() {
     swipeableRef.current?.close();
-    const deleteScan = () => scanEditor.deleteScan(rowProps.scan.id);
-    sheet.open(<ConfirmSheet catalogKey="scan.deleteConfirmation" onConfirm={deleteScan} />);
+    sheet.open(<DeleteScanSheet scanId={rowProps.scan.id} />);
   }
 
   const renderDeleteAction = () => (

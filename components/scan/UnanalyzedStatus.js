@@ -1,16 +1,14 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { usePaywall } from '../../hooks/usePaywall';
 import { translate } from '../../i18n';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { usePhaseMessage } from './usePhaseMessage';
 
 /** Why a saved scan has no result, and the action that gets it one. */
-export function UnanalyzedStatus({ scan }) {
+export function UnanalyzedStatus({ scan, openPaywall }) {
   const { scanEditor, scanReader } = useServices();
-  const openPaywall = usePaywall();
   const { phase, icon, tone, title, messages } = usePhaseMessage(scan);
   useAnnouncement(title);
 

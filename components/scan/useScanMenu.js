@@ -1,23 +1,14 @@
-import { useServices } from '../../contexts/ServicesContext';
 import { useSheet } from '../../contexts/SheetContext';
-import { useToast } from '../../contexts/ToastContext';
 import { translate } from '../../i18n';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { MenuSheet } from '../sheets/MenuSheet';
 import { ReportSheet } from '../sheets/ReportSheet';
+import { DeleteScanSheet } from './DeleteScanSheet';
 import { MoveScanSheet } from './MoveScanSheet';
 import { NoteSheet } from './NoteSheet';
 
 /** Returns a function that opens the Result screen's menu. */
 export function useScanMenu(scan) {
-  const { scanEditor } = useServices();
   const sheet = useSheet();
-  const toast = useToast();
-
-  async function deleteScan() {
-    await scanEditor.deleteScan(scan.id);
-    toast.showSuccess(translate('scan.deleted'));
-  }
 
   const items = [
     !scan.isLocked && {
@@ -39,8 +30,7 @@ export function useScanMenu(scan) {
       title: translate('common.delete'),
       icon: 'trash-outline',
       tone: 'severe',
-      onPress: () =>
-        sheet.open(<ConfirmSheet catalogKey="scan.deleteConfirmation" onConfirm={deleteScan} />),
+      onPress: () => sheet.open(<DeleteScanSheet scanId={scan.id} />),
     },
   ];
 

@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import { useEntitlement } from '../../contexts/EntitlementContext';
 import { useSheet } from '../../contexts/SheetContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -29,6 +31,14 @@ export function Sheet({ title, message, isDismissible = true, list, footer, chil
   const dismiss = () => (isDismissible ? sheet.close() : Keyboard.dismiss());
   useHardwareBack(dismiss);
   useAnnouncement(title);
+
+  // A sheet can hold content that a lapse of the subscription locks.
+  const { isSubscriber } = useEntitlement();
+  const [wasSubscriber] = useState(isSubscriber);
+  const shouldClose = wasSubscriber && !isSubscriber && isDismissible;
+  useEffect(() => {
+    if (shouldClose) sheet.close();
+  }, [shouldClose, sheet]);
 
   const heading = (
     <Column gap="xs">

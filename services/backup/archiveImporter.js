@@ -1,6 +1,7 @@
 import { sumSizes } from '../../domain/backup';
 import { logError } from '../../utils/logError';
 import { findScan } from '../database/scanQueries';
+import { updateScanState } from '../database/scanRepository';
 import { parseArchive } from './archiveParser';
 import { mergeRecords, readPhotoReferences } from './backupRepository';
 import { checkFreeSpace, withHandle } from './fileAccess';
@@ -61,8 +62,12 @@ export function createArchiveImporter({ database, photoStore, fileSystem, create
 
   async function restorePhotos(connection, restorations) {
     for (const { scanId, sourceName, destinationName } of restorations) {
+      const scan = await findScan(connection, scanId);
       // A scan that was deleted after planning must not leave a file behind.
-      if (!(await findScan(connection, scanId))) continue;
+      if (!scan) continue;
+      if (scan.failureReason === 'photo_missing') {
+        await updateScanState(connection, scanId, { ...scan, failureReason: 'skipped' });
+      }
       await fileSystem.moveFile(photoStore.getUri(sourceName), photoStore.getUri(destinationName));
     }
   }

@@ -5,10 +5,9 @@ import { buildReportHtml } from './reportHtml';
 const MAX_SCAN_COUNT = 100;
 const REPORT_PHOTO_FORMAT = { maxEdge: 800, quality: 0.75 };
 
-/** A bump's progress as a file to share. It reads through `scanReader`, so the free limits apply. */
+/** The PDF report for a doctor. It reads through `scanReader`, so the free limits apply. */
 export function createReportService(dependencies) {
-  const { scanReader, photoEncoder, fileSystem, printer, viewCapture, exporter, clock } =
-    dependencies;
+  const { scanReader, photoEncoder, fileSystem, printer, exporter, clock } = dependencies;
 
   // iOS cannot load local files while printing, so photos are embedded.
   async function embedPhoto(scan) {
@@ -47,15 +46,5 @@ export function createReportService(dependencies) {
     });
   }
 
-  function shareComparisonImage(viewRef) {
-    return exporter.shareFile({
-      baseName: 'dapple-comparison',
-      extension: 'jpg',
-      async writeFile(uri) {
-        await fileSystem.writeBase64(uri, await viewCapture.captureBase64(viewRef));
-      },
-    });
-  }
-
-  return { shareDoctorReport, shareComparisonImage };
+  return { shareDoctorReport };
 }

@@ -39,6 +39,7 @@ export function createAnalysisQueue(dependencies) {
   }
 
   async function claimNextScan() {
+    if (entitlement.store.getState().isProvisional) return null;
     // The read avoids a write, and the refresh of every screen, when there is nothing to send.
     if (!(await connectivity.isOnline()) || !(await database.read(findSendableScan))) return null;
     return database.write(async (connection) => {

@@ -3,8 +3,7 @@ import { countRecords, findBump, listBumps } from '../database/bumpRepository';
 import * as scanQueries from '../database/scanQueries';
 import { readAllowance } from '../database/usageRepository';
 
-// Only the three latest results, pending scans and later failed scans can be unlocked for a free
-// user, so the newest page of a bump is enough to find its latest unlocked photo.
+/** The overlay is the first usable photo among this many of a bump's latest scans. */
 const OVERLAY_CANDIDATE_PAGE = { offset: 0, limit: 30 };
 
 /** Every read of scans for display. The free limits are applied here, not in the screens. */

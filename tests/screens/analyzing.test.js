@@ -132,6 +132,21 @@ describe('a photo that is not skin', () => {
     expect(screen.getByText('2 free scans left this week')).toBeOnTheScreen();
   });
 
+  test('passes its warning signs on to the retaken photo', async () => {
+    const scan = {
+      id: 'scan',
+      status: 'failed',
+      failureReason: 'not_skin',
+      warningSigns: ['fever'],
+    };
+    await renderApp({ url: '/analyzing/scan', scans: [scan] });
+
+    await press('Retake');
+    await press('Library');
+
+    expect(screen.getByText('Get medical care today')).toBeOnTheScreen();
+  });
+
   test('is deleted by "Retake", which keeps the name of the bump', async () => {
     const app = await renderPreview();
     app.httpClient.queueReply('/analyze', NOT_SKIN_REPLY);

@@ -176,6 +176,19 @@ describe('the action that opened the Paywall', () => {
     expect(screen).toHavePathname('/chat');
   });
 
+  test('continues "Analyze" on a saved scan', async () => {
+    await renderApp({
+      url: '/scan/scan',
+      scans: [{ id: 'scan', status: 'failed', failureReason: 'skipped' }],
+      usedScanCount: 2,
+    });
+    await press('Analyze');
+
+    await press('Subscribe');
+
+    expect(screen.getByText('Most likely')).toBeVisible();
+  });
+
   test('is dropped by "Close"', async () => {
     await renderApp();
     await pressTab('Chat');

@@ -1,4 +1,5 @@
 import { replaceDraft } from '../../../services/database/draftRepository';
+import { findScan } from '../../../services/database/scanQueries';
 import { deleteScan } from '../../../services/database/scanRepository';
 import { PICKED_URI, createDevice, createPhoto, exportRecords } from './support/device';
 import { createBump, createHistory, createMessage, createScan } from './support/records';
@@ -103,6 +104,19 @@ describe('photos', () => {
 
     expect(await device.importBytes(archive)).toEqual(NO_RECORDS);
     expect(await device.readState()).toEqual(expectedState);
+  });
+
+  test('a scan that failed for its missing photo can be analyzed once it is restored', async () => {
+    const scan = createScan({ status: 'failed', failureReason: 'photo_missing', analysis: null });
+    const records = { bumps: [createBump()], scans: [scan], messages: [] };
+    const archiveWithPhoto = await exportRecords(records);
+    const device = await createDevice(records);
+    await device.fileSystem.deleteFile(device.photoStore.getUri(scan.photoFileName));
+
+    await device.importBytes(archiveWithPhoto);
+
+    const restoredScan = await device.database.read((connection) => findScan(connection, scan.id));
+    expect(restoredScan.failureReason).toBe('skipped');
   });
 
   test('a photo is not restored for a scan that is deleted during the import', async () => {

@@ -4,6 +4,7 @@ import {
   relaunchApp,
   setLifecycleState,
   setOnline,
+  submitScan,
   waitUntilIdle,
 } from '../../support/testApp';
 
@@ -34,6 +35,13 @@ describe('a free user', () => {
   test('subscribes with a purchase', async () => {
     expect(await app.entitlement.purchase()).toBe('subscribed');
     expect(app.entitlement.isSubscriber()).toBe(true);
+  });
+
+  test('is told when the check after a restore fails', async () => {
+    const restorePromise = app.entitlement.restore();
+    holdNextCheck().reject(new Error('The store is unreachable'));
+
+    await expect(restorePromise).rejects.toThrow('The store is unreachable');
   });
 
   test('stays free while a purchase is pending', async () => {
@@ -67,7 +75,7 @@ describe('a free user', () => {
 
   test('keeps a purchase when an older check answers afterwards', async () => {
     const olderAnswer = holdNextCheck();
-    app.entitlement.check();
+    app.entitlement.checkEntitlement();
     await app.entitlement.purchase();
     olderAnswer.resolve({ active: false });
     await waitUntilIdle();
@@ -80,7 +88,7 @@ describe('a free user', () => {
     await app.entitlement.purchase();
     billing.setState({ failureCode: 'network' });
 
-    expect(await app.entitlement.check()).toBe(true);
+    expect(await app.entitlement.checkEntitlement()).toBe(true);
   });
 });
 
@@ -105,17 +113,17 @@ describe('a subscriber', () => {
   test('does not extend the 72 hours with failed checks', async () => {
     billing.setState({ failureCode: 'network' });
     app.platform.clock.advance(48 * HOUR_MS);
-    await app.entitlement.check();
+    await app.entitlement.checkEntitlement();
     app.platform.clock.advance(48 * HOUR_MS);
 
-    expect(await app.entitlement.check()).toBe(false);
+    expect(await app.entitlement.checkEntitlement()).toBe(false);
   });
 
   test('is entitled again on reconnection after the 72 hours', async () => {
     await setOnline(app, false);
     billing.setState({ failureCode: 'network' });
     app.platform.clock.advance(100 * HOUR_MS);
-    await app.entitlement.check();
+    await app.entitlement.checkEntitlement();
     billing.setState({ failureCode: null });
     await setOnline(app, true);
 
@@ -125,7 +133,7 @@ describe('a subscriber', () => {
   test('is entitled in a grace period, when the expiry date has passed', async () => {
     holdNextCheck().resolve({ active: true, expiresAt: '2020-01-01T00:00:00.000Z' });
 
-    expect(await app.entitlement.check()).toBe(true);
+    expect(await app.entitlement.checkEntitlement()).toBe(true);
   });
 
   test('is checked on foreground', async () => {
@@ -152,6 +160,15 @@ describe('a subscriber', () => {
       await advanceTime(app, 10_000);
 
       expect(app.entitlement.isSubscriber()).toBe(false);
+    });
+
+    test('has no scan sent until the store has answered', async () => {
+      await submitScan(app);
+      expect(app.platform.httpClient.listBodies('/analyze')).toHaveLength(0);
+
+      answer.resolve({ active: true, expiresAt: null });
+      await waitUntilIdle();
+      expect(app.platform.httpClient.listBodies('/analyze')).toHaveLength(1);
     });
 
     test('is entitled by a late answer', async () => {

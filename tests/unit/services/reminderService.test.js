@@ -30,13 +30,13 @@ async function listScheduledDays() {
 test('a denied permission changes nothing', async () => {
   notifications.isPermissionGranted = false;
 
-  expect(await app.reminders.setInterval('chin', 'weekly')).toBe(false);
+  expect(await app.reminders.setReminderInterval('chin', 'weekly')).toBe(false);
   expect((await app.scanReader.getBump('chin')).reminderInterval).toBeNull();
 });
 
 describe('a reminder every 3 days for a bump that was scanned on the 9th', () => {
   beforeEach(async () => {
-    await app.reminders.setInterval('chin', 'every_3_days');
+    await app.reminders.setReminderInterval('chin', 'every_3_days');
     await waitUntilIdle();
   });
 
@@ -65,7 +65,7 @@ describe('a reminder every 3 days for a bump that was scanned on the 9th', () =>
   });
 
   test.each([
-    ['turning it off', () => app.reminders.setInterval('chin', null)],
+    ['turning it off', () => app.reminders.setReminderInterval('chin', null)],
     ['archiving the bump', () => app.scanEditor.setBumpArchived('chin', true)],
     ['deleting the bump', () => app.scanEditor.deleteBump('chin')],
     ['deleting the last scan', () => app.scanEditor.deleteScan('scan')],
@@ -79,7 +79,7 @@ describe('a reminder every 3 days for a bump that was scanned on the 9th', () =>
   test('can be turned off without permission', async () => {
     notifications.isPermissionGranted = false;
 
-    expect(await app.reminders.setInterval('chin', null)).toBe(true);
+    expect(await app.reminders.setReminderInterval('chin', null)).toBe(true);
     expect(await listScheduledDays()).toEqual([]);
   });
 

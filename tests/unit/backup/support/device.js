@@ -43,7 +43,10 @@ export async function createDevice(records) {
     fileSystem,
     clock: { getNow: () => new Date('2026-04-02T12:00:00.000Z') },
     createId: randomUUID,
-    appLock: { runExternalActivity: jest.fn((operation) => operation()) },
+    appLock: {
+      waitUntilUnlocked: async () => {},
+      runExternalActivity: jest.fn((operation) => operation()),
+    },
     analysisQueue: { run: jest.fn() },
     sharing: { shareFile: jest.fn() },
     documentPicker: { pickFile: jest.fn(async () => PICKED_URI) },
