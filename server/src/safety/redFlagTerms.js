@@ -6,6 +6,9 @@ const AUXILIARIES = `(?: ${defineTerms(`
   appears?, tends?, starts?, keeps?, from, then, often, also, still, now, usually, sometimes,
   easily, very, quite, fairly, relatively, more, too, up, away, out, down, off, over, in`)}){0,4}`;
 const DETERMINERS = `(?: ${defineTerms('of, in, to, a, an, the, your, this, any, new')}){0,2}`;
+const PREPOSITION = defineTerms(`
+  on, in, at, of, by, from, with, under, underneath, beneath, below, above, around, surrounding,
+  near, beside, behind, inside, within, along, after, next to, close to`);
 const BECOME = defineTerms('get(?:s|ting)?, got(?:ten)?, becom\\w+, became, turn\\w*');
 
 const BLEEDING = {
@@ -23,7 +26,8 @@ const FEVER = {
       fever(?:s|ed|ish|ishly|ishness|less)?, (?:a|sub)?febrile, a?pyrexi\\w+,
       (?:runs?|running|ran|have|has|had|having|develop\\w*) a (?:\\w+ )?temperature,
       (?:high|raised|elevated) body temperature, temperature (?:of|above|over) (?:3[89]|10\\d),
-      (?:with|or|and) a (?:high|raised) temperature(?! wash| setting| cycle),
+      (?<!\\b(?:at|on) )an? (?:very )?(?:high|raised|elevated) temperature(?! wash| setting| cycle),
+      (?:causes?|includes?|including) (?:high|raised|elevated) temperature,
       (?:high|raised) temperature (?:and|or|with) chills`),
   ],
   exceptions: [defineTerms('hay fever, fever blisters?')],
@@ -34,28 +38,36 @@ const SPEED = defineTerms(`
   accelerat\\w+, alarming (?:rate|pace)`);
 const SHORT_TIME = defineTerms(`
   sudden(?:ly)?, abrupt(?:ly)?, aggressive(?:ly)?, overnight, by the day, in a short (?:time|period),
-  (?:with)?in (?:just |only )?(?:a few |a matter of |a couple of |\\d+ |two |three )?(?:days|hours)`);
+  (?:(?:with)?in|over) (?:just |only )?(?:a few |a matter of |a couple of |\\d+ |two |three )?(?:days|hours),
+  (?:(?:with)?in|over) (?:just |only |under |less than )?(?:a|one|a single|the (?:last|past)) (?:day|week)`);
 const GROW = defineTerms(`
-  grow(?:s|n|ing)?, grew, enlarg(?:e|es|ed|ing), expand(?:s|ed|ing)?,
+  grow(?:s|n|ing)?, grew, enlarg(?:e|es|ed|ing), expand(?:s|ed|ing)?, balloon(?:s|ed|ing),
   (?:increas|doubl|tripl|gain)\\w+ (?:in |in the |its )?(?:size|diameter|width),
   (?:size|diameter)(?: of \\w+ \\w+)?${AUXILIARIES} (?:increas|doubl|tripl)\\w+,
   ${BECOME} (?:\\w+ )?(?:bigger|larger|wider)`);
 const GROWTH = defineTerms(`${GROW}, growths?, growers?, enlargement, expansion`);
 
 // Growth of these things is not growth of the bump.
-const OTHER_GROWERS = defineTerms(`
-  (?<!(?:ingrown|around the|near the|under the) )hairs?, beards?, stubble, (?:finger|toe)?nails?,
-  bacteri(?:a|al|um), yeasts?, fung(?:us|i|al), germs, microbes, mites,
-  (?<!(?:cancer|abnormal) )cells?`);
-const OTHER_GROWTH = [
-  `(?<!${GROWTH} _ )${OTHER_GROWERS}${AUXILIARIES}(?: ${SPEED})? (?:multiply and )?${GROWTH}(?! (?:lump|bump|nodule|lesion|mass))`,
-  `(?:(?<!rapidly )growing|growth of(?: the| new| skin| acne)?) ${OTHER_GROWERS}`,
+const MICROBES = defineTerms(
+  'bacteri(?:a|al|um), yeasts?, fung(?:us|i|al), germs, microbes, mites',
+);
+// After a preposition, a hair or a nail locates the subject: "the bump under the nail grows".
+const NON_LESION_SUBJECTS = defineTerms(`
+  (?<!ingrown |\\b${PREPOSITION} (?:(?:the|an?|your|this|one) (?:\\w+ )?)?)(?:hairs?|beards?|stubble|(?:finger|toe)?nails?),
+  ${MICROBES}, (?<!(?:cancer|abnormal) )cells?`);
+const SUBJECT_LOCATION = `(?: ${PREPOSITION}(?: \\w+){0,2} ${defineTerms(`
+  skin, pores?, follicles?, face, scalp, chin, neck, legs?, beard, body, sweat, oil, sebum, towels?`)})?`;
+const LESION = defineTerms('lump, bump, nodule, lesion, mass, cyst, tumou?r');
+const NON_LESION_GROWTH = [
+  `(?<!${GROWTH} _ )${NON_LESION_SUBJECTS}${SUBJECT_LOCATION}${AUXILIARIES}(?: ${SPEED})? (?:multiply and )?${GROWTH}(?! ${LESION})`,
+  `(?:(?<!rapidly )growing|growth of(?: the| new| skin| acne)?) (?:${NON_LESION_SUBJECTS}|hairs?|nails?)(?! ${LESION})`,
+  `(?<=${MICROBES}(?: \\w+){0,5} )(?:limit|slow|stop|inhibit|curb|prevent|reduc|control)\\w* (?:their|its) growth`,
   '(?:enlarged|widened|expanded) (?:pores?|glands?|oil glands?|follicles?)',
   'growth (?:spurts?|hormones?|factors?)',
 ];
 
 // "Heals quickly" and "fast-acting" do not describe growth.
-const OTHER_FAST_EVENTS = defineTerms(`
+const NON_GROWTH_EVENTS = defineTerms(`
   heal\\w*, clear\\w*, fad\\w+, resolv\\w+, settl\\w+, improv\\w+, shrink\\w*, disappear\\w*,
   absorb\\w*, dr(?:y|ies|ying), remov\\w+, treat\\w*, work\\w*, act(?:s|ing)?, respond\\w*,
   check(?:ed|up)?, go(?:es)? away, rins\\w+, relie\\w+, calm\\w*, procedure, visit, food, hormon\\w+,
@@ -69,15 +81,23 @@ const RAPID_GROWTH = {
     `(?:increas|doubl)\\w+ (?:\\w+ )?${SPEED} in size`,
     `(?:size|diameter)${AUXILIARIES} ${SPEED} increas\\w+`,
     `${BECOME} ${SPEED} (?:bigger|larger|wider)`,
+    definePair(
+      '(?:(?:doubl|tripl)\\w+ (?:in|its) size|size (?:has )?(?:doubl|tripl)ed|twice (?:as (?:big|large)|(?:the|its) size))',
+      '(?:days?|weeks?|month|yesterday|overnight)',
+      6,
+    ),
     `swell\\w*${AUXILIARIES} ${SPEED}`,
     `${SPEED} swell\\w*`,
   ],
   exceptions: [
-    ...OTHER_GROWTH,
+    ...NON_LESION_GROWTH,
     '(?:grow(?:s|ing)? slowly|slow(?:ly)? growing)(?!.* (?:then|now|recently|but))',
     'grows? a (?:white |yellow )?head',
-    `${OTHER_FAST_EVENTS}${AUXILIARIES} (?:${SPEED}|${SHORT_TIME})(?! ${GROWTH})`,
-    `(?<!${GROWTH}${AUXILIARIES} )${SPEED} ${OTHER_FAST_EVENTS}`,
+    `(?<=\\b(?:is|are) )(?:quick|fast) to ${NON_GROWTH_EVENTS}`,
+    // "Bites swell quickly" states what is typical; "the bite is swelling quickly" is a finding.
+    `(?:bite|sting|hive|welt|wheal)s?(?: (?:can|may|often|usually|typically|that|tends? to)){0,2}(?: ${SPEED})? swell`,
+    `${NON_GROWTH_EVENTS}${AUXILIARIES} (?:${SPEED}|${SHORT_TIME})(?! ${GROWTH})`,
+    `(?<!${GROWTH}${AUXILIARIES} )${SPEED} ${NON_GROWTH_EVENTS}`,
   ],
 };
 
@@ -88,12 +108,13 @@ const CHANGE = defineTerms(`
   (?:un)?chang\\w+, evol(?:v\\w+|ution), alter(?:s|ed|ing|ations?)?, darken\\w*, transform\\w*,
   morph(?:s|ed|ing), ${BECOME} (?:\\w+ )?(?:darker|black|irregular|raised),
   (?:darker|bigger|larger|different) (?:than|from) (?:before|it was|it used|last),
-  (?:look|appear|seem)\\w* different(?! from a), different now, ${GROW}, enlargement`);
+  (?:look|appear|seem)\\w* different(?! from a), different now, ${GROW}, enlargement,
+  new (?:colou?rs?|shades?|shape)`);
 
 const CHANGING_MOLE = {
   patterns: [definePair(MOLE, CHANGE, 14)],
   exceptions: [
-    ...OTHER_GROWTH,
+    ...NON_LESION_GROWTH,
     `chang\\w+${DETERMINERS} ${defineTerms(`
       pillow ?cases?, sheets, bedding, towels?, razors?, blades?, cloth\\w+, routines?, diet,
       products?, cleansers?, dressings?, bandages?, plasters?, weather, hormones?`)}`,
@@ -110,35 +131,51 @@ const SPREAD = defineTerms(`
   spread(?:s|ing)?, expand(?:s|ed|ing)?, expansion, widen(?:s|ed|ing)?, radiat(?:es?|ed|ing),
   creep(?:s|ing)?, crept, advancing, migrat\\w+,
   (?:mov|travell?|track|progress|extend)(?:e|es|s|ed|ing)? (?:\\w+ )?(?:out|outwards?|up|upwards?|along|beyond|past|across|further)`);
-const CONTAGION = defineTerms('bacteria, germs, virus(?:es)?, warts?, oils?, dirt, fungus');
+const CONTAGION = defineTerms(`
+  bacteria, germs, virus(?:es)?, warts?, oils?, dirt, fungus, molluscum(?: contagiosum)?, impetigo,
+  ringworm, folliculitis, scabies, cold sores?, acne`);
 const PRODUCT = defineTerms(`
   layer, film, amount, drops?, cream, gel, lotion, ointment, serum, product, moisturi[sz]er,
   sunscreen, cleanser, balm, paste, mask, jelly, formula`);
 // Exceptions for "spread" never apply when redness is its subject.
-const OTHER_SPREAD = `(?<!${REDNESS}(?: ${AREA})?${AUXILIARIES} )spread(?:s|ing)?`;
+const REDNESS_SUBJECT = `${REDNESS}(?: ${AREA})?(?:(?: that| caused| left)? ${PREPOSITION}(?: [a-z]+){1,5})?`;
+const NOT_AFTER_REDNESS = `(?<!${REDNESS_SUBJECT}${AUXILIARIES} )`;
+const NON_REDNESS_SPREAD = `(?=spread)${NOT_AFTER_REDNESS}spread(?:s|ing)?`;
 
 const SPREADING_REDNESS = {
   patterns: [
     definePair(REDNESS, SPREAD, 12),
     `(?:${REDNESS}|inflammation)(?: ${AREA})?${AUXILIARIES} (?:${GROW}|${SPREAD}|extend\\w*)`,
     `(?:growing|enlarging|extending|spreading)(?: ${AREA} of)? (?:${REDNESS}(?! bump| lump)|inflammation)`,
+    `${REDNESS_SUBJECT}${AUXILIARIES} (?:increasing|worsening|getting worse|(?<=has )(?:increased|worsened))`,
+    '(?<!(?:avoid|without|prevent|by|of) )(?:increasing|worsening) (?:redness|erythema)',
+    `${REDNESS}(?: ${AREA})?${AUXILIARIES} (?:(?:larger|bigger|wider) (?:than (?:yesterday|before|it was|last)|now|today)|cover\\w* (?:a (?:larger|bigger|wider) area|more skin))`,
     definePair(REDNESS, 'streak(?:s|ing)?', 1),
+    `${REDNESS} (?:lines?|tracks?)${AUXILIARIES}(?: \\w+)? (?:run|ran|go|lead|extend|stretch|climb|com|mov|travel|track|head|trail)\\w* (?:up|from|away|towards?|along)`,
   ],
   exceptions: [
     '(?:enlarged|widened|expanded) pores?',
-    defineSequence(`${OTHER_SPREAD} (?:an?|the|one|your|some|this)(?! ${REDNESS})`, PRODUCT, 3),
-    `${PRODUCT}${AUXILIARIES} spreads?`,
-    `${OTHER_SPREAD}${DETERMINERS} ${CONTAGION}`,
-    `${CONTAGION}${AUXILIARIES} spread(?:s|ing)?(?!${DETERMINERS} ${REDNESS})`,
-    `${OTHER_SPREAD} (?:it|them|evenly|thinly|gently|lightly|sparingly)`,
+    defineSequence(
+      `${NON_REDNESS_SPREAD} (?:an?|the|one|your|some|this)(?! ${REDNESS})`,
+      PRODUCT,
+      3,
+    ),
+    `${PRODUCT}${AUXILIARIES} (?!spreading)${NON_REDNESS_SPREAD}`,
+    `${NON_REDNESS_SPREAD}${DETERMINERS} ${CONTAGION}`,
+    `(?!spreading)${NON_REDNESS_SPREAD}(?: the| an)? infection`,
+    `${CONTAGION}${AUXILIARIES} ${NON_REDNESS_SPREAD}(?!${DETERMINERS} ${REDNESS})`,
+    // "Pink bumps that can spread" are contagious, and a keloid outgrows its wound by definition.
+    `(?:bump|papule)s(?: that|(?: _)? which)? (?:can|may|often|tend to)${AUXILIARIES} ${NON_REDNESS_SPREAD}(?! ${REDNESS})`,
+    `(?:keloid|scar)s?${AUXILIARIES} ${NOT_AFTER_REDNESS}${SPREAD}(?! ${REDNESS})`,
+    `${NON_REDNESS_SPREAD} (?:it|them|evenly|thinly|gently|lightly|sparingly)`,
     '(?<=^|_ |gently )spread (?:on|onto|over|across)',
     defineSequence(
-      `${OTHER_SPREAD}(?: easily)? (?:by|through|via)`,
+      `${NON_REDNESS_SPREAD}(?: easily)? (?:by|through|via)`,
       '(?:contact|touch|sharing)',
       3,
     ),
     // "Warts can spread, and picking causes redness": the redness is a separate effect.
-    `(?<!spreading .*)(?:cause|add|worsen|reduce|calm|soothe)s? redness(?!.* (?:${SPREAD}|${GROW}|extend|streak))`,
+    `(?<!spreading .*)(?:cause|add|increase|worsen|reduce|calm|soothe)s? redness(?!.* (?:${SPREAD}|${GROW}|extend|streak))`,
     // "Red bumps spread across the cheeks" describes their distribution.
     '(?<=(?:bump|papule|pimple|spot|pustule)s (?:are )?)spread (?:across|over|out|evenly)',
   ],

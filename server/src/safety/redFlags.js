@@ -3,9 +3,10 @@ import { RED_FLAGS } from './redFlagTerms.js';
 
 const RED_FLAG_FINDERS = RED_FLAGS.map(createTermFinder);
 
-// A sentence that starts with a pronoun continues the previous one: "A mole. It has changed."
+// A sentence that starts with a pronoun or an attribute continues the previous one:
+// "A mole. It has changed.", "A mole. The border has changed."
 const SENTENCE_BOUNDARY =
-  /(?<!\b(?:approx|e\.g|i\.e|vs|\.))[.!?]\s+(?!\s|\d|(?:it|its|they|this (?:is|has|seems|appears))\b)/i;
+  /(?<!\b(?:approx|e\.g|i\.e|vs|\.))[.!?]\s+(?!\s|\d|(?:(?:recently|lately|now),? )?(?:it|its|they|this (?:is|has|seems|appears)|(?:the )?(?:borders?|edges?|outline|margins?|colou?r|shape|size|surface|texture))\b)/i;
 const CLAUSE_BOUNDARY = /[,;:()—]/;
 
 // The placeholder word between clauses stops an exception from joining them: "hair, growing fast".

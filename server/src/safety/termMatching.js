@@ -19,6 +19,11 @@ export function defineTerms(termList) {
   return `(?:${terms.join('|')})`;
 }
 
+/** Like `defineTerms`, but also matches plurals and possessives: "Cetaphil's" is "cetaphils". */
+export function defineNames(nameList) {
+  return `${defineTerms(nameList)}s?`;
+}
+
 /** Pattern source for `first`, then at most `maxGap` words, then `second`. */
 export function defineSequence(first, second, maxGap) {
   return `${first}(?:(?: \\w+){0,${maxGap}}? )?${second}`;
