@@ -9,7 +9,7 @@ export function createDataEraser(dependencies) {
   const { chat, reminders, notifications, appLock } = dependencies;
 
   async function deleteAllData() {
-    await photoStore.deletePhotos(async (connection) => {
+    await photoStore.deleteAllPhotos(async (connection) => {
       await deleteAllMessages(connection);
       await deleteDraft(connection);
       await deleteAllBumps(connection);

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { logError } from '../utils/logError';
 import {
+  deleteAllUnreferencedPhotos,
   deleteUnreferencedPhotos,
   insertUnreferencedPhotos,
   listUnreferencedPhotos,
@@ -48,8 +49,16 @@ export function createPhotoStore({ database, fileSystem }) {
     await deleteUnreferencedFiles();
   }
 
+  /** Like `deletePhotos`, for a `deleteRows` that leaves no photo referenced. */
+  async function deleteAllPhotos(deleteRows) {
+    await database.write(deleteRows);
+    await fileSystem.deleteDirectory(getDirectoryUri());
+    await database.write(deleteAllUnreferencedPhotos);
+  }
+
   return {
     getUri,
+    deleteAllPhotos: (deleteRows) => mutex.runExclusive(() => deleteAllPhotos(deleteRows)),
     addPhotos: (options) => mutex.runExclusive(() => addPhotos(options)),
     deletePhotos: (deleteRows) => mutex.runExclusive(() => deletePhotos(deleteRows)),
     deleteUnreferencedFiles: () => mutex.runExclusive(deleteUnreferencedFiles),

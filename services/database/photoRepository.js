@@ -16,3 +16,7 @@ export function deleteUnreferencedPhotos(connection, fileNames) {
     [JSON.stringify(fileNames)],
   );
 }
+
+export function deleteAllUnreferencedPhotos(connection) {
+  return connection.runAsync('DELETE FROM unreferenced_photos');
+}
