@@ -3,11 +3,6 @@ const createScreenProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupScreens.js'],
-  moduleNameMapper: {
-    // The compiled file holds no worklets, and the Babel plugin creates them from the source.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/'],
 });
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { QueryFallback } from '../../components/common/QueryFallback';
@@ -6,6 +5,7 @@ import { BumpHeading } from '../../components/history/BumpHeading';
 import { HistoryEmptyState } from '../../components/history/HistoryEmptyState';
 import { HistoryHeader } from '../../components/history/HistoryHeader';
 import { Screen } from '../../components/layout/Screen';
+import { ScanList } from '../../components/scan/ScanList';
 import { ScanListRow } from '../../components/scan/ScanListRow';
 import { useNow } from '../../hooks/useNow';
 import { usePaywall } from '../../hooks/usePaywall';
@@ -58,14 +58,12 @@ export default function HistoryScreen() {
 
   return (
     <Screen>
-      <FlashList
+      <ScanList
         data={buildListItems(query.data ?? [])}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}
         onEndReached={query.loadNextPage}
-        // Keeping the position would hide a new scan that arrives above the first visible row.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<HistoryHeader severity={severity} onChangeSeverity={setSeverity} />}
         ListEmptyComponent={emptyContent}
         contentContainerStyle={padding}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useLocalSearchParams } from 'expo-router';
 import { BumpOverview } from '../../components/bump/BumpOverview';
@@ -6,6 +5,7 @@ import { useBumpMenu } from '../../components/bump/useBumpMenu';
 import { QueryFallback, RecordFallbackScreen } from '../../components/common/QueryFallback';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { ScanList } from '../../components/scan/ScanList';
 import { ScanListRow } from '../../components/scan/ScanListRow';
 import { useLeaveOnDeletion } from '../../hooks/useLeaveOnDeletion';
 import { useNow } from '../../hooks/useNow';
@@ -15,6 +15,9 @@ import { useContentPadding } from '../../hooks/useScreenInsets';
 import { translate } from '../../i18n';
 import { formatRelativeDate, formatTime } from '../../utils/dateFormat';
 import { getScanTitle, joinCaption } from '../../utils/labels';
+
+// FlashList's first layout ignores a header's height, and would render a screenful of unseen rows.
+const OVERVIEW_ITEM = { id: 'overview' };
 
 export default function BumpScreen() {
   const { id } = useLocalSearchParams();
@@ -42,27 +45,30 @@ function BumpDetail({ overview, scansQuery, openPaywall }) {
   const now = useNow();
   const scans = scansQuery.data ?? [];
 
-  const renderScan = ({ item: scan, index }) => (
-    <ScanListRow
-      scan={scan}
-      title={formatRelativeDate(scan.takenAt, now)}
-      subtitle={joinCaption(describePosition(scan, overview.bump), getScanTitle(scan))}
-      isFirst={index === 0}
-      isLast={index === scans.length - 1}
-      openPaywall={openPaywall}
-    />
-  );
+  function renderItem({ item }) {
+    if (item === OVERVIEW_ITEM) return <BumpOverview overview={overview} onUnlock={openPaywall} />;
+    return (
+      <ScanListRow
+        scan={item}
+        title={formatRelativeDate(item.takenAt, now)}
+        subtitle={joinCaption(describePosition(item, overview.bump), getScanTitle(item))}
+        isFirst={item === scans[0]}
+        isLast={item === scans.at(-1)}
+        openPaywall={openPaywall}
+      />
+    );
+  }
 
   return (
     <Screen header={<Header title={translate('bump.title')} onOpenMenu={openMenu} />}>
-      <FlashList
-        data={scans}
-        keyExtractor={(scan) => scan.id}
-        renderItem={renderScan}
+      <ScanList
+        data={[OVERVIEW_ITEM, ...scans]}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => (item === OVERVIEW_ITEM ? 'overview' : 'scan')}
+        renderItem={renderItem}
         onEndReached={scansQuery.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<BumpOverview overview={overview} onUnlock={openPaywall} />}
-        ListEmptyComponent={<QueryFallback query={scansQuery} />}
+
+        ListFooterComponent={!scansQuery.data && <QueryFallback query={scansQuery} />}
         contentContainerStyle={padding}
       />
     </Screen>

@@ -18,28 +18,53 @@ import { PHASE_APPEARANCE } from './phaseAppearance';
 /** Below this window width, in text-scaled points, every row shows its status under the text. */
 const MIN_INLINE_STATUS_WIDTH = 350;
 
-function getStatusLabel(scan, phase) {
-  if (scan.isLocked) return translate('scan.unlock');
-  return translate(scan.analysis ? `severities.${scan.analysis.severity}` : `phases.${phase}.chip`);
-}
-
-function ScanStatus({ scan, phase }) {
-  const label = getStatusLabel(scan, phase);
-  if (scan.isLocked) {
-    return (
+/** A scan in a list. A locked one opens the Paywall, and its warning stays readable. */
+export function ScanRow(props) {
+  const { isLocked, analysis } = props.scan;
+  if (isLocked) {
+    const label = translate('scan.unlock');
+    const status = (
       <AppText variant="calloutStrong" color="primary">
         {label}
       </AppText>
     );
+    return <RowLayout {...props} status={status} statusLabel={label} />;
   }
-  if (scan.analysis) return <SeverityChip severity={scan.analysis.severity} />;
-  return <StatusChip label={label} {...PHASE_APPEARANCE[phase]} />;
+  if (!analysis) return <UnanalyzedScanRow {...props} />;
+  const { severity } = analysis;
+  return (
+    <RowLayout
+      {...props}
+      status={<SeverityChip severity={severity} />}
+      statusLabel={translate(`severities.${severity}`)}
+    />
+  );
 }
 
-/** A scan in a list. A locked one opens the Paywall, and its warning stays readable. */
-export function ScanRow({ scan, title, subtitle, openPaywall, ignoresPress, ...touchableProps }) {
+/** Only these rows observe the connection and the allowance. */
+function UnanalyzedScanRow(props) {
+  const phase = useScanPhase(props.scan);
+  const label = translate(`phases.${phase}.chip`);
+  return (
+    <RowLayout
+      {...props}
+      status={<StatusChip label={label} {...PHASE_APPEARANCE[phase]} />}
+      statusLabel={label}
+    />
+  );
+}
+
+function RowLayout({
+  scan,
+  title,
+  subtitle,
+  status,
+  statusLabel,
+  openPaywall,
+  ignoresPress,
+  ...touchableProps
+}) {
   const sheet = useSheet();
-  const phase = useScanPhase(scan);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_INLINE_STATUS_WIDTH;
   const openScan = () => router.navigate(`/scan/${scan.id}`);
@@ -54,7 +79,7 @@ export function ScanRow({ scan, title, subtitle, openPaywall, ignoresPress, ...t
     <Row>
       <Touchable
         testID="scan-row"
-        aria-label={joinSpoken(title, subtitle, getStatusLabel(scan, phase))}
+        aria-label={joinSpoken(title, subtitle, statusLabel)}
         onPress={handlePress}
         style={[styles.row, scan.careWarning && styles.rowWithWarning]}
         {...touchableProps}
@@ -67,7 +92,7 @@ export function ScanRow({ scan, title, subtitle, openPaywall, ignoresPress, ...t
             </AppText>
             <AppText variant="caption">{subtitle}</AppText>
           </Column>
-          <ScanStatus scan={scan} phase={phase} />
+          {status}
         </Row>
       </Touchable>
       {scan.careWarning && (

@@ -6,6 +6,7 @@ import {
   press,
   sendEvent,
   setBillingState,
+  swipeLeft,
 } from '../support/screenActions';
 import {
   getButton,
@@ -29,7 +30,7 @@ const SCANS = [
       professionalReason: WARNING_REASON,
     },
   },
-  { bump: { bodyArea: 'arm' }, analysis: { bumpType: 'Wart' } },
+  { id: 'wart', bump: { bodyArea: 'arm' }, analysis: { bumpType: 'Wart' } },
   { bumpId: 'jaw', analysis: { bumpType: 'Papule', severity: 'moderate' } },
   { bumpId: 'jaw', analysis: { bumpType: 'Whitehead' } },
 ];
@@ -157,14 +158,22 @@ describe('deleting a scan', () => {
   test('a swipe asks for a confirmation', async () => {
     await renderHistory();
 
-    await sendEvent(getButton(/^Wart/), 'swipeableWillOpen');
+    await swipeLeft('wart', 80);
 
     expect(getSheetTitle()).toBe('Delete this scan?');
   });
 
+  test('a short swipe asks nothing', async () => {
+    await renderHistory();
+
+    await swipeLeft('wart', 20);
+
+    expect(getSheetTitle()).toBeNull();
+  });
+
   test('"Cancel" keeps the scan', async () => {
     await renderHistory();
-    await sendEvent(getButton(/^Wart/), 'swipeableWillOpen');
+    await swipeLeft('wart', 80);
 
     await press('Cancel');
 

@@ -3,6 +3,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { waitUntilRendered } from './renderApp';
 import { TAB_ROLE } from './screenQueries';
 
@@ -37,6 +38,11 @@ export const enterText = (label, text) =>
 
 export const performAccessibilityAction = (element, actionName) =>
   sendEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+
+export const swipeLeft = (scanId, distance) =>
+  applyChange(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${scanId}`), [{ translationX: -distance }]),
+  );
 
 export const pressHardwareBack = () =>
   applyChange(() => DeviceEventEmitter.emit('hardwareBackPress'));
