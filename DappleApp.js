@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { ServicesProvider } from './contexts/ServicesContext';
+import { ThemeProvider } from './contexts/ThemeContext';
 
 const routes = require.context('./app');
 
@@ -7,7 +8,9 @@ const routes = require.context('./app');
 export function DappleApp({ services }) {
   return (
     <ServicesProvider services={services}>
-      <ExpoRoot context={routes} />
+      <ThemeProvider>
+        <ExpoRoot context={routes} />
+      </ThemeProvider>
     </ServicesProvider>
   );
 }

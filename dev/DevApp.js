@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from '../contexts/ThemeContext';
 import { DappleApp } from '../DappleApp';
 import { createDevServices } from './createDevServices';
 import { DevOverlay } from './menu/DevOverlay';
@@ -15,7 +16,9 @@ export function DevApp() {
   return (
     <View style={styles.container}>
       <DappleApp services={services} />
-      <DevOverlay services={services} />
+      <ThemeProvider>
+        <DevOverlay services={services} />
+      </ThemeProvider>
     </View>
   );
 }

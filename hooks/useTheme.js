@@ -1,13 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { COLORS, TONES } from '../utils/theme';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { ThemeContext } from '../contexts/ThemeContext';
+import { TONES } from '../utils/theme';
 
-const THEMES = {
-  light: { scheme: 'light', colors: COLORS.light },
-  dark: { scheme: 'dark', colors: COLORS.dark },
-};
-
+/** Returns `{scheme, colors}`. */
 export function useTheme() {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return useContext(ThemeContext);
 }
 
 /** Returns the `{foreground, tint}` colour values of a tone. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../hooks/useTheme';
 import { translate } from '../../i18n';
 import { RADII, SIZES, SPACING } from '../../utils/theme';
+import { LIMITED_FONT_SCALE } from '../../utils/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -17,7 +18,11 @@ export function Photo({ uri, label, isCompact, style, children, onSettled, ...im
   return (
     <View style={[styles.frame, style]}>
       {failedUri === uri ? (
-        <View style={styles.placeholder} testID="photo-placeholder" onLayout={onSettled}>
+        <View
+          style={[styles.placeholder, children && styles.aboveBadge]}
+          testID="photo-placeholder"
+          onLayout={onSettled}
+        >
           <Icon name="image-outline" size={isCompact ? 20 : 32} color="textMuted" />
           {!isCompact && (
             <AppText variant="caption" isCentered>
@@ -59,11 +64,17 @@ export function Thumbnail({ uri, size = SIZES.thumbnail }) {
 }
 
 /** A caption in a bottom corner of a Photo. */
-export function PhotoBadge({ label, side = 'left' }) {
+export function PhotoBadge({ label, side = 'left', ...textProps }) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, { [side]: SPACING.md }]}>
-      <AppText variant="captionStrong" color="onPhoto">
+      <AppText
+        variant="captionStrong"
+        color="onPhoto"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        testID="photo-badge"
+        {...textProps}
+      >
         {label}
       </AppText>
     </View>
@@ -73,6 +84,7 @@ export function PhotoBadge({ label, side = 'left' }) {
 const useStyles = createStylesHook((colors) => ({
   frame: { overflow: 'hidden', borderRadius: RADII.photo, backgroundColor: colors.surfaceMuted },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  aboveBadge: { paddingBottom: SIZES.touchTarget },
   badge: {
     position: 'absolute',
     bottom: SPACING.md,

@@ -16,7 +16,7 @@ export function ScanPhoto({ scan }) {
       onPress={() => router.navigate(`/photo/${scan.id}`)}
     >
       <Photo uri={scan.photoUri} style={[styles.photo, scan.careWarning && styles.belowBanner]}>
-        <PhotoBadge label={caption} />
+        <PhotoBadge label={caption} numberOfLines={1} ellipsizeMode="middle" />
       </Photo>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { translate } from '../../i18n';
+import { AppText } from '../common/AppText';
 import { TextField } from '../common/TextField';
 import { Sheet } from '../sheets/Sheet';
 import { SheetActions } from '../sheets/SheetActions';
@@ -11,6 +12,7 @@ export function DeleteAllSheet() {
   const toast = useToast();
   const [typedText, setTypedText] = useState('');
   const keyword = translate('deleteAll.keyword');
+  const fieldLabel = translate('deleteAll.field', { keyword });
 
   async function deleteAllData() {
     await dataEraser.deleteAllData();
@@ -30,8 +32,12 @@ export function DeleteAllSheet() {
         />
       }
     >
+      <AppText variant="calloutStrong" aria-hidden>
+        {fieldLabel}
+      </AppText>
       <TextField
-        label={translate('deleteAll.field', { keyword })}
+        label={fieldLabel}
+        placeholder=""
         value={typedText}
         onChangeText={setTypedText}
         autoCapitalize="characters"

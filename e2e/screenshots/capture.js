@@ -53,7 +53,9 @@ function enlargeText() {
     if (element.closest('[data-testid=dev-badge]')) continue;
     const isLimited =
       fontSize >= 28 ||
-      element.closest('[role=tablist], [data-testid=header], [data-testid=footer-caption]');
+      element.closest(
+        '[role=tablist], [data-testid=header], [data-testid=footer-caption], [data-testid=photo-badge]',
+      );
     const scale = isLimited ? 1.3 : 2;
     element.style.fontSize = `${fontSize * scale}px`;
     element.style.lineHeight = `${lineHeight * scale}px`;
