@@ -8,7 +8,8 @@ const createScreenProject = (platform) => ({
 
 module.exports = {
   // The first screen test of a cold run also transforms React Native.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'unit',

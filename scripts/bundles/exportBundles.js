@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 const { createTemporaryDirectory, readJson, runExpoBinary } = require('../support/project');
@@ -6,10 +7,13 @@ const { createTemporaryDirectory, readJson, runExpoBinary } = require('../suppor
 // app.config.js requires an address. The exported bundles are measured and never run.
 const PLACEHOLDER_API_URL = 'https://api.example.com';
 
+// Metro's default is a single worker on two cores.
+const WORKER_OPTIONS = ['--max-workers', String(os.availableParallelism())];
+
 function runExport(options, cacheDirectory) {
   const outputDirectory = createTemporaryDirectory();
   const args = ['--platform', 'ios', '--platform', 'android', '--output-dir', outputDirectory];
-  runExpoBinary('expo', ['export', ...args, ...options], {
+  runExpoBinary('expo', ['export', ...args, ...WORKER_OPTIONS, ...options], {
     env: { EXPO_PUBLIC_API_URL: PLACEHOLDER_API_URL, TMPDIR: cacheDirectory },
   });
   return outputDirectory;
