@@ -2,10 +2,11 @@ const { defineConfig } = require('@playwright/test');
 const which = require('which');
 const { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } = require('./e2e/support/addresses');
 
+// The headless shell has no browser UI to start for each test, which saves a third of the time.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  which.sync('chromium', { nothrow: true }) ??
-  which.sync('chromium-browser', { nothrow: true });
+  CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
 // A zone in which it is about noon, so that no test sees the day or the week change.
