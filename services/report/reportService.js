@@ -1,10 +1,8 @@
-import { Semaphore } from 'async-mutex';
 import { AppError } from '../../domain/AppError';
 import { buildReportHtml } from './reportHtml';
 
 /** The printer holds every photo in memory, so a report lists at most this many latest scans. */
 const MAX_SCAN_COUNT = 100;
-const MAX_CONCURRENT_ENCODINGS = 4;
 const REPORT_PHOTO_FORMAT = { maxEdge: 800, quality: 0.75 };
 
 /** The PDF report for a doctor. It reads through `scanReader`, so the free limits apply. */
@@ -32,10 +30,8 @@ export function createReportService(dependencies) {
     });
     // A locked scan appears only for its warning, which is never withheld.
     const listedScans = latestScans.filter((scan) => !scan.isLocked || scan.careWarning).reverse();
-    const semaphore = new Semaphore(MAX_CONCURRENT_ENCODINGS);
-    const scans = await Promise.all(
-      listedScans.map((scan) => semaphore.runExclusive(() => embedPhoto(scan))),
-    );
+    const scans = [];
+    for (const scan of listedScans) scans.push(await embedPhoto(scan));
     return buildReportHtml({ ...overview, scans, now: clock.getNow() });
   }
 
