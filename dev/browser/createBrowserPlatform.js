@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createAxios } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { createConnectivity } from '../../services/platform/connectivity';
 import { documentPicker } from '../../services/platform/documentPicker';
 import { imageProcessor } from '../../services/platform/imageProcessor';
 import { lifecycle } from '../../services/platform/lifecycle';
@@ -10,6 +9,7 @@ import { openConnection } from '../../services/platform/openConnection';
 import { createFakeAuthentication, createFakeScreenPrivacy } from '../fakes/fakeDeviceSecurity';
 import { createFakeLinking } from '../fakes/fakeLinking';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
+import { browserConnectivity } from './browserConnectivity';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserPrinter, createBrowserSharing } from './browserSharing';
 import { browserViewCapture } from './browserViewCapture';
@@ -31,7 +31,7 @@ export async function createBrowserPlatform({ apiUrl }) {
   const fileSystem = await createBrowserFileSystem();
   return {
     authentication: createFakeAuthentication(),
-    connectivity: createConnectivity(),
+    connectivity: browserConnectivity,
     createId: randomUUID,
     documentPicker,
     fileSystem,
