@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from './ServicesContext';
 import { createRequiredContext } from './createRequiredContext';
@@ -9,12 +10,6 @@ export { useEntitlement };
 export function EntitlementProvider({ children }) {
   const { entitlement } = useServices();
   const isSubscriber = useStore(entitlement.store, (state) => state.isSubscriber);
-  return (
-    <EntitlementContext value={isSubscriber ? SUBSCRIBER : FREE_USER}>
-      {children}
-    </EntitlementContext>
-  );
+  const value = useMemo(() => ({ isSubscriber }), [isSubscriber]);
+  return <EntitlementContext value={value}>{children}</EntitlementContext>;
 }
-
-const SUBSCRIBER = { isSubscriber: true };
-const FREE_USER = { isSubscriber: false };

@@ -30,7 +30,10 @@ export function createEntitlementService({ billing, appState, appLock, clock }) 
     const checkNumber = startedCheckCount;
     // A slow answer must not undo a newer one, such as the check after a purchase.
     const isSuperseded = () => checkNumber < lastSuccessfulCheckNumber;
-    const handleFailure = () => isSuperseded() || applyFallback();
+
+    function handleFailure() {
+      if (!isSuperseded()) applyFallback();
+    }
 
     const timer = setTimeout(handleFailure, CHECK_TIMEOUT_MS);
     try {

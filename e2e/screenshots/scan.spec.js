@@ -1,15 +1,8 @@
+const { exhaustAllowance } = require('../support/steps');
 const { defineScene } = require('./capture');
 const { LONG_LABEL, LONG_TEXT_HISTORY, TYPICAL_HISTORY, createHistory } = require('./histories');
 
 const subscriber = { isSubscriber: true, history: TYPICAL_HISTORY };
-
-async function exhaustAllowance(app) {
-  for (let count = 0; count < 2; count += 1) {
-    await app.analyzePhoto();
-    await app.getText('Most likely').waitFor();
-    await app.tap('Back');
-  }
-}
 
 function defineAnalysisScene(name, options, expectedText) {
   defineScene(name, async (app) => {

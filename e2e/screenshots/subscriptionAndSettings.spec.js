@@ -1,10 +1,6 @@
+const { sendChatMessage } = require('../support/steps');
 const { defineScene } = require('./capture');
 const { MESSAGES, TYPICAL_HISTORY } = require('./histories');
-
-async function sendMessage(app, text) {
-  await app.getControl('Message', 'textbox').fill(text);
-  await app.tap('Send');
-}
 
 function defineLaunchScene(name, options, expectedText, act) {
   defineScene(name, async (app) => {
@@ -33,20 +29,20 @@ defineLaunchScene('chat-attach', conversation, 'Nodule', (app) => app.tap('Attac
 defineLaunchScene('chat', { ...conversation, url: '/scan/latest' }, 'Thinking…', async (app) => {
   await app.page.route('**/chat', () => {});
   await app.tap('Ask the assistant about this');
-  await sendMessage(app, 'What about sunscreen?');
+  await sendChatMessage(app, 'What about sunscreen?');
 });
 defineLaunchScene(
   'chat-emergency-failed',
   { ...conversation, fixtureName: 'serverError' },
   'Not sent',
-  (app) => sendMessage(app, 'My throat is swelling up'),
+  (app) => sendChatMessage(app, 'My throat is swelling up'),
 );
 defineLaunchScene(
   'chat-long-text',
   { ...chat, fixtureName: 'longText' },
   '1000 / 1000',
   async (app) => {
-    await sendMessage(app, 'Tell me everything');
+    await sendChatMessage(app, 'Tell me everything');
     await app.getText('For education only, not medical advice.').waitFor();
     await app.getControl('Message', 'textbox').fill('Très long 🙂 '.repeat(100).slice(0, 1000));
   },
